@@ -1,0 +1,28 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogOutlet } from '@/components/Dialog';
+import { DialogProvider } from '@/context/DialogContext';
+import { ThemeProvider, useTheme } from '@/context/ThemeContext';
+import { Navigator } from '@/navigation/Navigator';
+
+function ThemedStatusBar(): ReactElement {
+  return <StatusBar style={useTheme().scheme === 'dark' ? 'light' : 'dark'} />;
+}
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <DialogProvider>
+            <ThemedStatusBar />
+            <DialogOutlet />
+            <Navigator />
+          </DialogProvider>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

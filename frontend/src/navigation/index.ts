@@ -1,0 +1,2 @@
+export type { Routes } from './route-types';
+export { useNav, useParams, type Nav, type ScreenName } from './useNav';

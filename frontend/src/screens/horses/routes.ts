@@ -1,0 +1,5 @@
+import type { Routes } from '@/navigation';
+
+export type HorsesParams = Record<never, never>;
+
+export const horsesRoutes: Routes<HorsesParams> = {};

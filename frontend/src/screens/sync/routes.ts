@@ -1,0 +1,5 @@
+import type { Routes } from '@/navigation';
+
+export type SyncParams = Record<never, never>;
+
+export const syncRoutes: Routes<SyncParams> = {};

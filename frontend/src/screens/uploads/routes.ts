@@ -1,0 +1,5 @@
+import type { Routes } from '@/navigation';
+
+export type UploadsParams = Record<never, never>;
+
+export const uploadsRoutes: Routes<UploadsParams> = {};

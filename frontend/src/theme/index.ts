@@ -1,0 +1,3 @@
+export { useTheme } from '@/context/ThemeContext';
+export { makeStyles } from './make-styles';
+export * from './tokens';
