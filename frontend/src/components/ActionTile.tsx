@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '@/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -29,19 +29,14 @@ export function ActionTile({ icon, label, onPress, tone, count }: ActionTileProp
       style={styles.tile}
     >
       <Stack align="center" gap="xs">
-        <View style={styles.icon}>
-          <Icon name={icon} size={26} tone={!tone || tone === 'neutral' ? 'blue' : tone} />
-          {count ? <CountBubble count={count} /> : null}
-        </View>
+        <Icon name={icon} size={26} tone={!tone || tone === 'neutral' ? 'blue' : tone} />
         <Text variant="smallStrong" align="center">
           {label}
         </Text>
+        {count ? <CountBubble count={count} /> : null}
       </Stack>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
-  icon: { paddingHorizontal: 12, paddingVertical: 2 },
-});
+const styles = StyleSheet.create({ tile: { flexGrow: 1 } });

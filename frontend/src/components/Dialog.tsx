@@ -16,9 +16,14 @@ export const MODAL_PROPS = {
   supportedOrientations: ['portrait', 'landscape'],
 } satisfies Modal['props'];
 
+/** The most characters that fit on a button half as wide as the dialog. */
+const SHORT_LABEL = 8;
+
 function Dialog({ question }: { question: OpenQuestion }): ReactElement {
   const styles = useStyles();
   const { title, message, choices, cancelLabel = 'Cancel', answer } = question;
+  const labels = [cancelLabel, ...choices.map((choice) => choice.label)];
+  const sideBySide = labels.length === 2 && labels.every((label) => label.length <= SHORT_LABEL);
   const cancel = <Button variant="secondary" label={cancelLabel} onPress={() => answer(null)} />;
   const buttons = choices.map(({ value, label, danger }) => (
     <Button
@@ -38,7 +43,7 @@ function Dialog({ question }: { question: OpenQuestion }): ReactElement {
             </Text>
             {message ? <Text tone="muted">{message}</Text> : null}
           </Stack>
-          {choices.length === 1 ? (
+          {sideBySide ? (
             <Columns>
               {cancel}
               {buttons}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { fills, radius, space } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { Row, Stack } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
 import type { Action } from './useAction';
 
@@ -17,21 +17,11 @@ interface HeroCardProps {
 
 export function HeroCard({ label, value, subline, badge, onPress }: HeroCardProps): ReactElement {
   return (
-    <Card padding="xl" onPress={onPress} style={styles.hero}>
+    <Card padding="xl" gap="xs" onPress={onPress} style={styles.hero}>
       <Row>
-        <Stack grow gap="xs">
-          <Text variant="label" tone="white">
-            {label}
-          </Text>
-          <Text variant="display" tone="white">
-            {value}
-          </Text>
-          {subline ? (
-            <Text variant="small" tone="white">
-              {subline}
-            </Text>
-          ) : null}
-        </Stack>
+        <Text variant="label" tone="white" grow>
+          {label}
+        </Text>
         {badge ? (
           <View style={styles.badge}>
             <Text variant="label" tone="white">
@@ -41,6 +31,14 @@ export function HeroCard({ label, value, subline, badge, onPress }: HeroCardProp
         ) : null}
         {onPress && <Icon name="chevron-forward" tone="white" />}
       </Row>
+      <Text variant="display" tone="white">
+        {value}
+      </Text>
+      {subline ? (
+        <Text variant="small" tone="white">
+          {subline}
+        </Text>
+      ) : null}
     </Card>
   );
 }
@@ -48,7 +46,7 @@ export function HeroCard({ label, value, subline, badge, onPress }: HeroCardProp
 const styles = StyleSheet.create({
   hero: { backgroundColor: fills.blue, borderWidth: 0, borderRadius: radius.hero },
   badge: {
-    maxWidth: '40%',
+    maxWidth: '50%',
     backgroundColor: 'rgba(0, 0, 0, 0.25)',
     borderRadius: 10,
     paddingHorizontal: space.sm,

@@ -64,6 +64,8 @@ export function useSubmit<Typed extends FieldValues, Saved>(
     return failure === null;
   }
 
-  const mended = problem === SEE_FIELDS && Object.keys(form.formState.errors).length === 0;
+  // Read on every render: reading it is what subscribes to it.
+  const { errors } = form.formState;
+  const mended = problem === SEE_FIELDS && Object.keys(errors).length === 0;
   return { submit, saving, problem: mended ? null : problem };
 }

@@ -6,5 +6,5 @@ export type HomeParams = {
 };
 
 export const homeRoutes: Routes<HomeParams> = {
-  Home: { component: HomeScreen, title: 'Home', path: '', kind: 'tab' },
+  Home: { component: HomeScreen, title: 'Home', path: 'home', kind: 'tab' },
 };
