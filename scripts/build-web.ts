@@ -1,10 +1,12 @@
 import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'tsdown';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const frontend = path.join(root, 'frontend');
@@ -32,6 +34,25 @@ async function builtFiles(): Promise<string[]> {
   return entries.filter((e) => e.isFile()).map((e) => path.join(e.parentPath, e.name));
 }
 
+async function writeServiceWorker(): Promise<void> {
+  const paths = (await builtFiles()).sort();
+  const hash = createHash('sha256');
+  for (const file of paths) hash.update(await readFile(file));
+  const files = paths.map((file) => path.relative(staging, file).split(path.sep).join('/'));
+  await build({
+    config: false,
+    entry: path.join(frontend, 'web/service-worker.ts'),
+    outDir: staging,
+    outputOptions: { entryFileNames: 'service-worker.js' },
+    format: 'iife',
+    platform: 'browser',
+    define: { BUILD: JSON.stringify({ version: hash.digest('hex').slice(0, 16), files }) },
+    clean: false,
+    dts: false,
+    logLevel: 'warn',
+  });
+}
+
 async function writeCompressedTwins(file: string): Promise<void> {
   const bytes = await readFile(file);
   const [br, gz] = await Promise.all([
@@ -42,6 +63,7 @@ async function writeCompressedTwins(file: string): Promise<void> {
 }
 
 await exportApp();
+await writeServiceWorker();
 const compressible = (await builtFiles()).filter((file) => COMPRESSIBLE.test(file));
 await Promise.all(compressible.map(writeCompressedTwins));
 
