@@ -21,12 +21,12 @@ function unplacedMessage(errors: unknown): string | undefined {
   return Object.values(errors).map(unplacedMessage).find(Boolean);
 }
 
-function fieldOf(error: unknown): string | undefined {
-  const field = (error as { field?: unknown } | null)?.field;
-  return typeof field === 'string' && field !== '' ? field : undefined;
+function textOf(error: unknown, property: 'field' | 'reason'): string | undefined {
+  const value = (error as Record<string, unknown> | null)?.[property];
+  return typeof value === 'string' && value !== '' ? value : undefined;
 }
 
-/** Validates and saves. An error thrown with a `field` property is shown under that field. */
+/** Validates and saves. An error with a `field` has its `reason` or message shown under that field. */
 export function useSubmit<Typed extends FieldValues, Saved>(
   form: AppForm<Typed, Saved>,
   onSave: (values: Saved) => unknown,
@@ -37,9 +37,9 @@ export function useSubmit<Typed extends FieldValues, Saved>(
 
   function place(error: unknown): string {
     const message = failureMessage(error);
-    const field = fieldOf(error) as FieldPath<Typed> | undefined;
+    const field = textOf(error, 'field') as FieldPath<Typed> | undefined;
     if (!field) return message;
-    form.setError(field, { message }, { shouldFocus: true });
+    form.setError(field, { message: textOf(error, 'reason') ?? message }, { shouldFocus: true });
     return form.getFieldState(field).error?.ref ? SEE_FIELDS : message;
   }
 

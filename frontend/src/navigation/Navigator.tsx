@@ -12,6 +12,8 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { BackHeader } from '@/components';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { useTheme, type Theme } from '@/theme';
 import { TABS_SCREEN, type Route } from './route-types';
 import { routes } from './routes';
@@ -81,7 +83,14 @@ export function Navigator({ children }: { children?: ReactNode }): ReactElement 
           formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
         }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children: screen, route }) => (
+            <ErrorBoundary header={<BackHeader title={routes[route.name]?.title ?? APP_NAME} />}>
+              {screen}
+            </ErrorBoundary>
+          )}
+        >
           <Stack.Screen name={TABS_SCREEN} component={Tabs} />
           {stacked.map(([name, { component, title, kind, options }]) => (
             <Stack.Screen

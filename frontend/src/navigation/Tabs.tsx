@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { useTheme } from '@/theme';
 import { TABS } from './route-types';
 import { routes } from './routes';
@@ -15,6 +16,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
