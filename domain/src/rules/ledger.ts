@@ -1,0 +1,96 @@
+import { LEDGER_SOURCES } from '../records/kinds/money';
+import type { FieldsOf, KindName, RecordOf } from '../records/registry';
+import { derivedId } from '../values/ids';
+import { sumCents, toCents, toDollars } from '../values/money';
+
+export type LedgerSource = (typeof LEDGER_SOURCES)[number];
+type Transaction = RecordOf<'transaction'>;
+type Line = Pick<Transaction, 'kind' | 'category' | 'date' | 'note'> &
+  Partial<Pick<Transaction, 'horseId' | 'rigId' | 'runId'>> & { cents: number };
+
+export function isLedgerSource(kind: KindName): kind is LedgerSource {
+  return (LEDGER_SOURCES as readonly string[]).includes(kind);
+}
+
+export function runFeeCents(run: FieldsOf<'run'>): number {
+  return toCents(run.fee) + sumCents(run.sidePots.map((pot) => pot.fee));
+}
+
+export function runEarningsCents(run: FieldsOf<'run'>): number {
+  return toCents(run.winnings) + sumCents(run.sidePots.map((pot) => pot.winnings));
+}
+
+function cost(record: { cost: number | null; addToMoney: boolean }): Pick<Line, 'kind' | 'cents'> {
+  return { kind: 'expense', cents: record.addToMoney ? toCents(record.cost ?? 0) : 0 };
+}
+
+const LINES: { [K in LedgerSource]: (record: RecordOf<K>) => Line[] } = {
+  run: (run) => {
+    const shared = { date: run.date, horseId: run.horseId, runId: run.id };
+    return [
+      {
+        ...shared,
+        kind: 'expense',
+        category: 'entry',
+        cents: runFeeCents(run),
+        note: 'Entry fees',
+      },
+      {
+        ...shared,
+        kind: 'income',
+        category: 'winnings',
+        cents: runEarningsCents(run),
+        note: 'Winnings',
+      },
+    ];
+  },
+  healthRecord: (care) => [
+    {
+      ...cost(care),
+      category: 'vet',
+      date: care.date,
+      horseId: care.horseId,
+      note: care.product ? `${care.product} (${care.type})` : care.type,
+    },
+  ],
+  nutritionEntry: (feed) => [
+    {
+      ...cost(feed),
+      category: 'feed',
+      date: feed.startDate,
+      horseId: feed.horseId,
+      note: feed.feed,
+    },
+  ],
+  maintenanceLog: (log) => [
+    { ...cost(log), category: 'maintenance', date: log.date, rigId: log.rigId, note: log.type },
+  ],
+};
+
+/** The id of each transaction that a record can make, whether or not it does now. */
+export function linkedTransactionIds(sourceId: string): string[] {
+  return [derivedId(sourceId, 'expense'), derivedId(sourceId, 'income')];
+}
+
+/** The transactions that a run or a cost makes, and none for zero. App and server both call this. */
+export function linkedTransactions<K extends LedgerSource>(
+  kind: K,
+  record: RecordOf<K>,
+): Transaction[] {
+  return LINES[kind](record)
+    .filter((line) => line.cents > 0)
+    .map((line) => ({
+      id: derivedId(record.id, line.kind),
+      createdAt: record.createdAt,
+      updatedAt: record.updatedAt,
+      kind: line.kind,
+      category: line.category,
+      amount: toDollars(line.cents),
+      date: line.date,
+      horseId: line.horseId ?? null,
+      rigId: line.rigId ?? null,
+      runId: line.runId ?? null,
+      note: line.note,
+      source: { kind, id: record.id },
+    }));
+}
