@@ -1,0 +1,13 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { RecordService } from './features/records/service';
+import type { Settings } from './settings';
+import type { Database } from './storage/database';
+
+/** What every feature is built from. */
+export interface Context {
+  settings: Settings;
+  db: Database;
+  records: RecordService;
+  log: FastifyBaseLogger;
+  now: () => Date;
+}

@@ -1,0 +1,50 @@
+import { notNull, riderColumn, type SchemaStep } from './area';
+
+export interface AccountTables {
+  accounts: {
+    id: string;
+    email: string;
+    passwordHash: string;
+    /** Changes when the data is restored from a backup, which voids the phones' cursors. */
+    syncEpoch: string;
+    /** The last sequence number and instant given to one of this rider's records. */
+    seq: number;
+    lastStamp: string;
+  };
+  sessions: { tokenHash: string; userId: string; expiresAt: string };
+  /** Wrong passwords in the current window, by address, by email and by both. */
+  failedGuesses: { key: string; count: number; expiresAt: string };
+  /** Kept in the database so that every server process shares them. */
+  secrets: { name: string; value: string };
+}
+
+export const createAccountTables: SchemaStep = async ({ schema }) => {
+  await schema
+    .createTable('accounts')
+    .addColumn('id', 'text', (c) => c.primaryKey())
+    .addColumn('email', 'text', (c) => c.notNull().unique())
+    .addColumn('passwordHash', 'text', notNull)
+    .addColumn('syncEpoch', 'text', notNull)
+    .addColumn('seq', 'integer', notNull)
+    .addColumn('lastStamp', 'text', notNull)
+    .execute();
+  await schema
+    .createTable('sessions')
+    .addColumn('tokenHash', 'text', (c) => c.primaryKey())
+    .addColumn('userId', 'text', riderColumn)
+    .addColumn('expiresAt', 'text', notNull)
+    .execute();
+  await schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+  await schema
+    .createTable('failedGuesses')
+    .addColumn('key', 'text', (c) => c.primaryKey())
+    .addColumn('count', 'integer', notNull)
+    .addColumn('expiresAt', 'text', notNull)
+    .execute();
+  await schema.createIndex('guessesByExpiry').on('failedGuesses').column('expiresAt').execute();
+  await schema
+    .createTable('secrets')
+    .addColumn('name', 'text', (c) => c.primaryKey())
+    .addColumn('value', 'text', notNull)
+    .execute();
+};

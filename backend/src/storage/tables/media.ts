@@ -1,0 +1,5 @@
+import type { SchemaStep } from './area';
+
+export type MediaTables = Record<never, never>;
+
+export const createMediaTables: SchemaStep = async () => {};

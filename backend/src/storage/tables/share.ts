@@ -1,0 +1,5 @@
+import type { SchemaStep } from './area';
+
+export type ShareTables = Record<never, never>;
+
+export const createShareTables: SchemaStep = async () => {};
