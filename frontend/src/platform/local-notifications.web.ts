@@ -1,0 +1,8 @@
+import type * as phone from './local-notifications';
+
+// A page that is open shows its own news, and a closed one has none.
+const nothing = async (): Promise<void> => {};
+
+export const openChannel: typeof phone.openChannel = nothing;
+export const askToNotifyOnce: typeof phone.askToNotifyOnce = nothing;
+export const notifyNow: typeof phone.notifyNow = nothing;
