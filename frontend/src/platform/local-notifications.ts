@@ -30,11 +30,11 @@ export async function openChannel(channel: Channel): Promise<void> {
   });
 }
 
-/** Asks only if the rider has never been asked. */
-export async function askToNotifyOnce(channel: Channel): Promise<void> {
+/** Android 13 reports `denied` before it has ever asked, so only `canAskAgain` tells. */
+export async function askToNotify(channel: Channel): Promise<void> {
   await openChannel(channel);
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
 export async function notifyNow(channel: Channel, { id, title, body }: Notice): Promise<void> {
