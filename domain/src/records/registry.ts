@@ -35,11 +35,11 @@ export type KindName = keyof typeof KINDS;
 export const KIND_NAMES = Object.keys(KINDS) as KindName[];
 
 /** The server sets both instants. */
-export interface Stamp {
+export type Stamp = {
   id: string;
   createdAt: string;
   updatedAt: string;
-}
+};
 
 /** What a caller gives to make a record: fields with an obvious empty value may be left out. */
 export type Draft<K extends KindName> = z.input<(typeof KINDS)[K]['fields']>;
@@ -107,4 +107,20 @@ export function linkFieldFor(target: KindName): LinkField | undefined {
 export function sortKey(kind: KindName, record: AnyRecord): string {
   const { datedBy } = KINDS[kind];
   return datedBy ? `${String(record[datedBy])} ${record.createdAt}` : record.createdAt;
+}
+
+/** The part of a record that a rider may set. */
+export function riderFields(kind: KindName, record: Fields): Fields {
+  return Object.fromEntries(fieldNames(kind).map((name) => [name, record[name]]));
+}
+
+const PARENTS = new Set(
+  KIND_NAMES.flatMap((kind) => LINKS[kind])
+    .filter((link) => link.onDelete === 'delete')
+    .map((link) => link.target),
+);
+
+/** Whether deleting one of this kind deletes records that link to it. */
+export function takesDependentsWithIt(kind: KindName): boolean {
+  return PARENTS.has(kind);
 }
