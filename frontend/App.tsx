@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { Suspense, useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogOutlet } from '@/components/Dialog';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { DialogProvider } from '@/context/DialogContext';
 import { ThemeProvider, useTheme } from '@/context/ThemeContext';
-import { Navigator } from '@/navigation/Navigator';
+import { Launching, SessionGate } from '@/navigation/SessionGate';
 import { prepareOfflineStart } from '@/platform/offline-start';
 
 function ThemedStatusBar(): ReactElement {
@@ -21,7 +22,11 @@ export function App(): ReactElement {
           <DialogProvider>
             <ThemedStatusBar />
             <DialogOutlet />
-            <Navigator />
+            <ErrorBoundary>
+              <Suspense fallback={<Launching />}>
+                <SessionGate />
+              </Suspense>
+            </ErrorBoundary>
           </DialogProvider>
         </ThemeProvider>
       </SafeAreaProvider>

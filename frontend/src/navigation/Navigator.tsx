@@ -57,6 +57,8 @@ const linking: LinkingOptions<{ [TABS_SCREEN]: NavigatorScreenParams<ParamListBa
   },
 };
 
+const AT_HOME = { routes: [{ name: TABS_SCREEN, state: { routes: [{ name: 'Home' }] } }] };
+
 function navigationTheme({ scheme, colors, tones }: Theme): NavigationTheme {
   return {
     dark: scheme === 'dark',
@@ -72,13 +74,20 @@ function navigationTheme({ scheme, colors, tones }: Theme): NavigationTheme {
   };
 }
 
-/** `children` are drawn beside the screens, and may navigate. */
-export function Navigator({ children }: { children?: ReactNode }): ReactElement {
+interface NavigatorProps {
+  /** Ignores the address that the app was opened at. */
+  startAtHome: boolean;
+  /** Drawn beside the screens, and able to navigate. */
+  children: ReactNode;
+}
+
+export function Navigator({ startAtHome, children }: NavigatorProps): ReactElement {
   return (
     <SectionLinksContext value={links}>
       <NavigationContainer
         theme={navigationTheme(useTheme())}
         linking={linking}
+        initialState={startAtHome ? AT_HOME : undefined}
         documentTitle={{
           formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
         }}

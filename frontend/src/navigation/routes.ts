@@ -10,6 +10,7 @@ import { profileRoutes, type ProfileParams } from '@/screens/profile/routes';
 import { rigsRoutes, type RigsParams } from '@/screens/rigs/routes';
 import { runsRoutes, type RunsParams } from '@/screens/runs/routes';
 import { settingsRoutes, type SettingsParams } from '@/screens/settings/routes';
+import { signInRoutes, type SignInParams } from '@/screens/sign-in/routes';
 import { syncRoutes, type SyncParams } from '@/screens/sync/routes';
 import { travelRoutes, type TravelParams } from '@/screens/travel/routes';
 import { uploadsRoutes, type UploadsParams } from '@/screens/uploads/routes';
@@ -28,6 +29,7 @@ export type ScreenParams = ArenasParams &
   RigsParams &
   RunsParams &
   SettingsParams &
+  SignInParams &
   SyncParams &
   TravelParams &
   UploadsParams &
@@ -46,6 +48,7 @@ export const routes: Record<string, Route> = {
   ...rigsRoutes,
   ...runsRoutes,
   ...settingsRoutes,
+  ...signInRoutes,
   ...syncRoutes,
   ...travelRoutes,
   ...uploadsRoutes,

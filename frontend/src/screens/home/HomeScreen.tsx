@@ -1,11 +1,27 @@
 import type { ReactElement } from 'react';
-import { Page, TabHeader } from '@/components';
+import { Screen, TwoPanes } from '@/components';
+import { useRider } from '@/context/SessionContext';
+import { SyncBanners } from '@/screens/sync/SyncBanners';
+import { HomeHeader } from './HomeHeader';
 import { SectionLinks } from './SectionLinks';
 
 export function HomeScreen(): ReactElement {
+  const { sync } = useRider();
   return (
-    <Page header={<TabHeader title="Home" />}>
-      <SectionLinks />
-    </Page>
+    <Screen width="chart" header={<HomeHeader />}>
+      <TwoPanes
+        onRefresh={() => sync.now()}
+        left={
+          <>
+            <SyncBanners />
+          </>
+        }
+        right={
+          <>
+            <SectionLinks />
+          </>
+        }
+      />
+    </Screen>
   );
 }

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components';
+import { useSyncStatus } from '@/hooks/useRecords';
+import { useNav } from '@/navigation';
+import { changeCount } from './wording';
+
+export function SyncButton(): ReactElement {
+  const { unsent, problem } = useSyncStatus();
+  const nav = useNav();
+  return (
+    <IconButton
+      icon={problem ? 'cloud-offline-outline' : 'sync-outline'}
+      label={unsent > 0 ? `Sync, ${changeCount(unsent)} waiting` : 'Sync'}
+      count={unsent}
+      onPress={() => nav.navigate('Sync')}
+    />
+  );
+}
