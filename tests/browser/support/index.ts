@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer, type TestRider, type TestServer } from '../../support/server';
 import { openDevice, type Account, type Device, type DeviceOptions } from './device';
@@ -6,6 +7,8 @@ import { openDevice, type Account, type Device, type DeviceOptions } from './dev
 export { expect };
 export { fillSignIn, type Device } from './device';
 export { expectAccessible, shot } from './inspect';
+
+const webRoot = fileURLToPath(new URL('../../../dist/web', import.meta.url));
 
 interface Fixtures {
   /** Set with `test.use({ serverOptions: { env: { … } } })`. */
@@ -24,9 +27,8 @@ export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
 
   server: async ({ serverOptions }, provide) => {
-    const built = existsSync(new URL('../../../dist/web/index.html', import.meta.url));
-    if (!built) throw new Error('Build the app first: npm run build:web');
-    const server = await startTestServer(serverOptions);
+    if (!existsSync(webRoot)) throw new Error('Build the app first: npm run build:web');
+    const server = await startTestServer({ webRoot, ...serverOptions });
     await provide(server);
     await server.close();
   },
