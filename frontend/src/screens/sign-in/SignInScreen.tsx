@@ -12,7 +12,11 @@ export function SignInScreen(): ReactElement {
   return (
     <Page centered width="narrow" gutter="xxl" gap="huge">
       <Stack align="center">
-        <Image source={logo} alt="" accessible={false} style={styles.logo} />
+        <Image
+          source={logo}
+          accessibilityLabel="Three barrels and the cloverleaf"
+          style={styles.logo}
+        />
         <Text role="heading" variant="display" align="center">
           Barrel Racing Record
         </Text>
