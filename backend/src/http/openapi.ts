@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import type { App } from './app';
 import { errorReply } from './errors';
 
@@ -9,7 +9,7 @@ export async function describeRoutes(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Barrel Racing Record', version },
+      info: { title: 'Barrel Racing Record', version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (route) =>

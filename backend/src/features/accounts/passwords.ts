@@ -8,11 +8,7 @@ import type { Database } from '../../storage/database';
 const WINDOW_MINUTES = 15;
 
 /** Only wrong passwords count, since a whole arena may share one address. */
-const guessLimits = (address: string, email: string): Record<string, number> => ({
-  [`pair ${address} ${email}`]: 10,
-  [`email ${email}`]: 50,
-  [`address ${address}`]: 100,
-});
+const GUESS_LIMITS = { emailAtAddress: 10, email: 50, address: 100 };
 
 /** The library's defaults are argon2id with 19 MiB and two passes. */
 export function hashPassword(password: string): Promise<string> {
@@ -48,9 +44,8 @@ export class Passwords {
 
   /** The account's id if the password is its own. Throws 429 after too many wrong ones. */
   check(email: string, password: string, address: string): Promise<string | undefined> {
-    const limits = guessLimits(address, email);
     return this.inTurn(async () => {
-      await this.refuseIfSpent(limits);
+      await this.refuseIfSpent(email, address);
       const account = await this.context.db
         .selectFrom('accounts')
         .select(['id', 'passwordHash'])
@@ -59,36 +54,36 @@ export class Passwords {
       // An unknown email takes as long as a wrong password.
       if (!account) await hashPassword(password);
       else if (await verify(account.passwordHash, password.normalize())) return account.id;
-      await this.countGuess(Object.keys(limits));
+      await this.countGuess(email, address);
       return undefined;
     });
   }
 
-  private async refuseIfSpent(limits: Record<string, number>): Promise<void> {
+  private async refuseIfSpent(email: string, address: string): Promise<void> {
     const { db, now } = this.context;
-    const counts = await db
+    const guesses = await db
       .selectFrom('failedGuesses')
       .selectAll()
-      .where('key', 'in', Object.keys(limits))
+      .where((eb) => eb('email', '=', email).or('address', '=', address))
       .where('expiresAt', '>', now().toISOString())
+      .orderBy('expiresAt', 'desc')
       .execute();
-    const spent = counts.find(({ key, count }) => count >= (limits[key] ?? 0));
-    if (!spent) return;
-    const retryAfter = Math.ceil((Date.parse(spent.expiresAt) - now().getTime()) / 1000);
+    const atEmail = guesses.filter((guess) => guess.email === email);
+    // The guess that reached a limit: when it expires there is room for one more.
+    const last =
+      atEmail.filter((guess) => guess.address === address)[GUESS_LIMITS.emailAtAddress - 1] ??
+      atEmail[GUESS_LIMITS.email - 1] ??
+      guesses.filter((guess) => guess.address === address)[GUESS_LIMITS.address - 1];
+    if (!last) return;
+    const retryAfter = Math.ceil((Date.parse(last.expiresAt) - now().getTime()) / 1000);
     const message = `Too many wrong passwords. Try again in ${Math.ceil(retryAfter / 60)} min`;
     throw new ApiError(429, 'rate_limited', message, { retryAfter });
   }
 
-  private async countGuess(keys: string[]): Promise<void> {
+  private async countGuess(email: string, address: string): Promise<void> {
     const { db, now } = this.context;
     const expiresAt = addMinutes(now(), WINDOW_MINUTES).toISOString();
     await db.deleteFrom('failedGuesses').where('expiresAt', '<=', now().toISOString()).execute();
-    await db
-      .insertInto('failedGuesses')
-      .values(keys.map((key) => ({ key, count: 1, expiresAt })))
-      .onConflict((conflict) =>
-        conflict.column('key').doUpdateSet((eb) => ({ count: eb('failedGuesses.count', '+', 1) })),
-      )
-      .execute();
+    await db.insertInto('failedGuesses').values({ email, address, expiresAt }).execute();
   }
 }

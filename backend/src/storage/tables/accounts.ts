@@ -12,8 +12,8 @@ export interface AccountTables {
     lastStamp: string;
   };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
-  /** Wrong passwords in the current window, by address, by email and by both. */
-  failedGuesses: { key: string; count: number; expiresAt: string };
+  /** Recent wrong passwords. Each counts against its email and its address until it expires. */
+  failedGuesses: { email: string; address: string; expiresAt: string };
   /** Kept in the database so that every server process shares them. */
   secrets: { name: string; value: string };
 }
@@ -37,11 +37,13 @@ export const createAccountTables: SchemaStep = async ({ schema }) => {
   await schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
   await schema
     .createTable('failedGuesses')
-    .addColumn('key', 'text', (c) => c.primaryKey())
-    .addColumn('count', 'integer', notNull)
+    .addColumn('email', 'text', notNull)
+    .addColumn('address', 'text', notNull)
     .addColumn('expiresAt', 'text', notNull)
     .execute();
-  await schema.createIndex('guessesByExpiry').on('failedGuesses').column('expiresAt').execute();
+  for (const column of ['email', 'address', 'expiresAt']) {
+    await schema.createIndex(`guessesBy_${column}`).on('failedGuesses').column(column).execute();
+  }
   await schema
     .createTable('secrets')
     .addColumn('name', 'text', (c) => c.primaryKey())
