@@ -82,3 +82,14 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     logLevel: env.LOG_LEVEL,
   };
 }
+
+export const SETTINGS_HELP = `  PORT, HOST       where to listen (3000, 127.0.0.1)
+  DATA_DIR         where everything is stored (./data)
+  DATABASE_URL     keep the records in this PostgreSQL database instead
+  S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_REGION
+                   keep the media in this S3-compatible store instead
+  RIDER_QUOTA_GB   space for each rider's media (200)
+  WEATHER_URL      your own Open-Meteo server (none)
+  TRUST_PROXY      addresses of your proxies, separated by commas (none)
+  CORS_ORIGINS     other origins that may call the API from a browser (none)
+  LOG_LEVEL        silent, error, warn, info or debug (info)`;
