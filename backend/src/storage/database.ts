@@ -1,6 +1,5 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import Sqlite from 'better-sqlite3';
 import { CamelCasePlugin, Kysely, PostgresDialect, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
 import { migrate } from './migrations';
@@ -35,11 +34,7 @@ export const sqliteFile = (dataDir: string): string => path.join(dataDir, 'recor
 
 function sqlite(dataDir: string): Dialect {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(sqliteFile(dataDir), { timeout: 30_000 });
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  return new DurableSqliteDialect({ database });
+  return new DurableSqliteDialect(sqliteFile(dataDir));
 }
 
 async function postgres(connectionString: string): Promise<Dialect> {
