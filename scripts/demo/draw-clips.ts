@@ -44,7 +44,8 @@ function frame(ground: string, trail: Point[], whole: Point[], seconds: number):
   const line = (points: Point[], style: string): string =>
     `<polyline points="${points.join(' ')}" fill="none" stroke="#fff" ${style}/>`;
   const barrels = BARRELS.map(
-    ({ at }) => `<circle cx="${at[0]}" cy="${at[1]}" r="13" fill="#2563eb" stroke="#fff" stroke-width="4"/>`,
+    ({ at }) =>
+      `<circle cx="${at[0]}" cy="${at[1]}" r="13" fill="#2563eb" stroke="#fff" stroke-width="4"/>`,
   );
   return `<svg xmlns="http://www.w3.org/2000/svg" width="640" height="360">
     <rect width="640" height="360" fill="${ground}"/>
