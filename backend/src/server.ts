@@ -4,6 +4,8 @@ import { requireSessions } from './features/accounts/sessions';
 import { registerCatalog } from './features/catalog';
 import { registerMarket } from './features/market';
 import { registerMedia, type Media, type MediaOptions } from './features/media';
+import { registerPlaces } from './features/places';
+import { Places } from './features/places/places';
 import { registerRecords } from './features/records';
 import { RecordService } from './features/records/service';
 import { registerShare } from './features/share';
@@ -39,13 +41,15 @@ export async function buildBackend(
   const { now = () => new Date() } = options;
   const app = await createApp(settings, options.logTo);
   const db = await openDatabase(settings);
-  const context = { settings, db, now, log: app.log, records: new RecordService(db, now) };
+  const records = new RecordService(db, now);
+  const context = { settings, db, now, records, log: app.log, places: new Places() };
 
   requireSessions(app, context);
   const media = await registerMedia(app, context, options.media);
   registerAccounts(app, context, media.eraseAccount);
   registerRecords(app, context, media.passFor);
   registerShare(app, context);
+  registerPlaces(app, context.places);
   registerCatalog(app, context);
   registerWeather(app, context);
   registerMarket(app, context, media);
