@@ -18,6 +18,20 @@ export const MAX_FILE_BYTES: Record<MediaKind, number> = { video: 500 * MiB, pho
 export const collectionPath = (kind: MediaKind): string => `/${kind}s`;
 export const uploadPath = (kind: MediaKind, id: string): string => `/${kind}s/${id}/upload`;
 export const completePath = (kind: MediaKind, id: string): string => `/${kind}s/${id}/complete`;
+export const restartPath = (kind: MediaKind, id: string): string => `/${kind}s/${id}/restart`;
+
+export const MAX_PHOTO_PIXELS = 64_000_000;
+
+/** Days that a trashed video, an idle upload and a photo that nothing names are kept. */
+export const RETENTION_DAYS = 30;
+
+/** Why a file that arrived whole is `failed`: the error code, and what to tell the rider. */
+export const FILE_FAILURES = {
+  not_a_video: 'This file is not a video. Use an MP4, MOV, 3GP, WebM or MKV file with a picture.',
+  not_a_photo: 'This file is not a photo. Use a JPEG, PNG, WebP or GIF.',
+  too_many_pixels: `This photo is larger than ${MAX_PHOTO_PIXELS / 1e6} megapixels.`,
+} as const;
+export type FileFailure = keyof typeof FILE_FAILURES;
 
 /** `[start, end)` */
 export const byteRange = z.tuple([z.number(), z.number()]);
@@ -46,3 +60,6 @@ export const mediaReply = z.object({
   blockHash: z.string().nullable(),
 });
 export type MediaReply = z.infer<typeof mediaReply>;
+
+/** Asks to upload afresh. A ready file is discarded only if this is the server's hash of it. */
+export const restartRequest = z.object({ blockHash: z.string().max(64).nullable().default(null) });
