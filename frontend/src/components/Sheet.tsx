@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
@@ -31,6 +32,8 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, footer, tall }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A Modal covers every screen, so it steps aside while another screen is opened from it.
+  const onTop = useIsFocused();
   const close = useAction(onClose).run;
   const [translateY] = useState(() => new Animated.Value(120));
 
@@ -40,7 +43,7 @@ export function Sheet({ title, onClose, children, footer, tall }: SheetProps): R
   }, [translateY]);
 
   return (
-    <Modal {...MODAL_PROPS} aria-label={title} onRequestClose={() => close()}>
+    <Modal {...MODAL_PROPS} visible={onTop} aria-label={title} onRequestClose={() => close()}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + space.huge }]}

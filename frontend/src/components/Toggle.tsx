@@ -39,6 +39,8 @@ export function Toggle({ label, help, value, onChange, disabled }: ToggleProps):
       <Switch
         {...WEB_THUMB}
         aria-label={label}
+        // The phone's Switch does not translate aria-* props.
+        accessibilityLabel={label}
         value={value}
         onValueChange={change}
         disabled={disabled}

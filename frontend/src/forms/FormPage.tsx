@@ -24,7 +24,7 @@ export function FormPage<Typed extends FieldValues, Saved>(
 
   const header = (
     <Row style={styles.bar}>
-      <IconButton icon="close" label="Close" onPress={nav.goBack} />
+      <IconButton icon="close" label="Close" disabled={editor.saving} onPress={nav.goBack} />
       <Text role="heading" variant="subheading" align="center" grow numberOfLines={1}>
         {props.title}
       </Text>

@@ -13,7 +13,7 @@ export function FormSheet<Typed extends FieldValues, Saved>(
       title={props.title}
       footer={editor.footer}
       onClose={async () => {
-        if (await editor.mayLeave()) props.onClose();
+        if (!editor.saving && (await editor.mayLeave())) props.onClose();
       }}
     >
       {props.children}

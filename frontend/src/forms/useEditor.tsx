@@ -1,6 +1,6 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Banner, Button, useConfirm } from '@/components';
+import { Banner, Button, failureMessage, useConfirm, useTell } from '@/components';
 import type { AppForm } from './useAppForm';
 import { useSubmit } from './useSubmit';
 
@@ -19,6 +19,7 @@ export interface EditorProps<Typed extends FieldValues, Saved> {
 
 interface Editor {
   unsaved: boolean;
+  saving: boolean;
   save: () => Promise<void>;
   /** Resolves with whether the form may close, asking first if that would lose something. */
   mayLeave: () => Promise<boolean>;
@@ -34,6 +35,14 @@ export function useEditor<Typed extends FieldValues, Saved>(
   const confirm = useConfirm();
   // Stays set after success, so that a tap on a form that is sliding away saves nothing more.
   const committing = useRef(false);
+  const tell = useTell();
+  const gone = useRef(false);
+  useEffect(() => {
+    gone.current = false;
+    return () => {
+      gone.current = true;
+    };
+  }, []);
   const unsaved = form.formState.isDirty || changed === true;
 
   async function commit(work: () => unknown): Promise<void> {
@@ -42,6 +51,8 @@ export function useEditor<Typed extends FieldValues, Saved>(
       await work();
     } catch (error) {
       committing.current = false;
+      // A back gesture can take the form away before a slow save fails.
+      if (gone.current) void tell('Not saved', failureMessage(error));
       throw error;
     }
   }
@@ -73,6 +84,7 @@ export function useEditor<Typed extends FieldValues, Saved>(
 
   return {
     unsaved,
+    saving,
     save,
     mayLeave,
     footer: (
