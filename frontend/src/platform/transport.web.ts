@@ -1,0 +1,1 @@
+export { httpTransport as deviceTransport } from '@/api/client';
