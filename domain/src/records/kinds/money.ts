@@ -15,6 +15,14 @@ export const CATEGORIES = [
   'other',
 ] as const;
 
+export type Category = (typeof CATEGORIES)[number];
+
+/** The categories that a form offers for each kind of transaction. */
+export const CATEGORIES_BY_KIND: Record<'expense' | 'income', readonly Category[]> = {
+  expense: CATEGORIES.filter((category) => category !== 'winnings' && category !== 'sale'),
+  income: ['winnings', 'sale', 'other'],
+};
+
 /** The kinds whose records make transactions of their own. */
 export const LEDGER_SOURCES = ['run', 'healthRecord', 'nutritionEntry', 'maintenanceLog'] as const;
 

@@ -1,10 +1,13 @@
 import { z } from 'zod';
+import { normaliseDivision } from '../../rules/division-label';
 import * as f from '../../values/fields';
 import { declareKind } from '../declare';
 
 export const placing = f.whole(1, 9999);
 
-const sidePot = z.object({
+export const MAX_SIDE_POTS = 30;
+
+export const sidePot = z.object({
   id: f.id.optional(),
   name: f.text(),
   fee: f.money.default(0),
@@ -20,7 +23,7 @@ export const run = declareKind({
     goRoundId: f.optional(f.id),
     arenaId: f.optional(f.id),
     date: f.day,
-    division: f.text(40),
+    division: f.text(40).overwrite(normaliseDivision),
     split: f.optional(f.requiredText()),
     timeSec: f.optional(f.runTime),
     penalty: f.flag,
@@ -28,7 +31,10 @@ export const run = declareKind({
     winningTimeSec: f.optional(f.runTime),
     fee: f.money.default(0),
     winnings: f.money.default(0),
-    sidePots: z.array(sidePot).max(30, 'Use at most 30 side pots').default([]),
+    sidePots: z
+      .array(sidePot)
+      .max(MAX_SIDE_POTS, `Use at most ${MAX_SIDE_POTS} side pots`)
+      .default([]),
     notes: f.notes,
   },
   links: { horseId: 'delete', arenaId: 'unlink' },

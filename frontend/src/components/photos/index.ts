@@ -1,0 +1,2 @@
+export { Photo, PhotoAvatar } from './Photo';
+export { usePhotoUri } from './usePhotoUri';
