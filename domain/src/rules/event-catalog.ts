@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { arena } from '../records/kinds/arenas';
 import { event } from '../records/kinds/events';
+import type { FieldsOf } from '../records/registry';
+import { isInRange } from '../values/day';
+import type { ZoneClock } from './event-zone';
 
 const stamp = { id: z.string(), createdAt: z.string(), updatedAt: z.string() };
 
@@ -36,4 +39,13 @@ export function entryStatus(
   if (entryClose && entryClose <= instant) return 'closed';
   if (entryOpen && entryOpen > instant) return 'upcoming';
   return entryOpen || entryClose ? 'open' : undefined;
+}
+
+/** The index of the first go-round on a day outside the event's, which is a slip of typing, or -1. */
+export function goRoundOutside(
+  { goRounds, startDate, endDate }: Pick<FieldsOf<'event'>, 'goRounds' | 'startDate' | 'endDate'>,
+  clock: ZoneClock,
+): number {
+  const days = { from: startDate, to: endDate };
+  return goRounds.findIndex(({ date }) => !isInRange(clock.wallTime(date).day, days));
 }

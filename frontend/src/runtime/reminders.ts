@@ -1,7 +1,9 @@
-import type { RiderBase, RiderService } from '@/core/session/rider';
+import { ReminderScheduler } from '@/core/reminders/scheduler';
+import type { RiderBase } from '@/core/session/rider';
+import { deviceNotifier } from '@/platform/notifier';
 
-export type Reminders = RiderService;
+export type Reminders = ReminderScheduler;
 
-export async function openReminders(_base: RiderBase): Promise<Reminders> {
-  return { close: async () => {} };
+export async function openReminders(base: RiderBase): Promise<Reminders> {
+  return new ReminderScheduler(base, deviceNotifier(), () => new Date());
 }
