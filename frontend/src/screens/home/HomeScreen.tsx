@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { Screen, TwoPanes } from '@/components';
+import { Columns, Screen, TwoPanes } from '@/components';
 import { useRider } from '@/context/SessionContext';
+import { SeasonSummary } from '@/screens/money/SeasonSummary';
+import { LogRunButton } from '@/screens/runs/LogRunButton';
 import { SyncBanners } from '@/screens/sync/SyncBanners';
 import { HomeHeader } from './HomeHeader';
 import { SectionLinks } from './SectionLinks';
@@ -14,6 +16,10 @@ export function HomeScreen(): ReactElement {
         left={
           <>
             <SyncBanners />
+            <SeasonSummary />
+            <Columns>
+              <LogRunButton />
+            </Columns>
           </>
         }
         right={

@@ -1,9 +1,9 @@
+import { counted } from '@barrel/domain/values/words';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components';
 import { useSyncStatus } from '@/hooks/useRecords';
 import { useNav } from '@/navigation';
 import { SyncProblem } from './SyncProblem';
-import { changeCount } from './wording';
 
 export function SyncBanners(): ReactElement {
   const { setAside } = useSyncStatus();
@@ -15,7 +15,7 @@ export function SyncBanners(): ReactElement {
         <Banner
           tone="amber"
           icon="git-compare-outline"
-          title={`${changeCount(setAside.length)} set aside`}
+          title={`${counted(setAside.length, 'change')} set aside`}
           message="Choose which version to keep."
           action={{ label: 'Review', onPress: () => nav.navigate('Sync') }}
         />

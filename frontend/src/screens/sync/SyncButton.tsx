@@ -1,8 +1,8 @@
+import { counted } from '@barrel/domain/values/words';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components';
 import { useSyncStatus } from '@/hooks/useRecords';
 import { useNav } from '@/navigation';
-import { changeCount } from './wording';
 
 export function SyncButton(): ReactElement {
   const { unsent, problem } = useSyncStatus();
@@ -10,7 +10,7 @@ export function SyncButton(): ReactElement {
   return (
     <IconButton
       icon={problem ? 'cloud-offline-outline' : 'sync-outline'}
-      label={unsent > 0 ? `Sync, ${changeCount(unsent)} waiting` : 'Sync'}
+      label={unsent > 0 ? `Sync, ${counted(unsent, 'change')} waiting` : 'Sync'}
       count={unsent}
       onPress={() => nav.navigate('Sync')}
     />

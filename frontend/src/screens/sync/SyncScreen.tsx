@@ -1,10 +1,10 @@
+import { counted } from '@barrel/domain/values/words';
 import type { ReactElement } from 'react';
 import { BackHeader, Button, EmptyState, ListPage, RecordRow, SectionLabel } from '@/components';
 import { useRider } from '@/context/SessionContext';
 import { useSyncStatus } from '@/hooks/useRecords';
 import { SetAsideCard } from './SetAsideCard';
 import { SyncProblem } from './SyncProblem';
-import { changeCount } from './wording';
 
 export function SyncScreen(): ReactElement {
   const { sync } = useRider();
@@ -14,7 +14,7 @@ export function SyncScreen(): ReactElement {
       <RecordRow
         icon="cloud-upload-outline"
         tone="amber"
-        title={`${changeCount(unsent)} waiting to be sent`}
+        title={`${counted(unsent, 'change')} waiting to be sent`}
         subtitle="Saved on this device."
       />
     ) : (

@@ -9,6 +9,7 @@ import { formatDay } from '@barrel/domain/values/day';
 import * as f from '@barrel/domain/values/fields';
 import { formatCents, toCents } from '@barrel/domain/values/money';
 import { formatRunTime } from '@barrel/domain/values/time';
+import { capitalised } from '@barrel/domain/values/words';
 import { format } from 'date-fns/format';
 import { z } from 'zod';
 import type { SetAside } from '@/core/records';
@@ -42,7 +43,6 @@ const LABELS: Record<string, string> = {
   reminderDefaults: 'Default reminders (minutes before)',
 };
 
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 const inWords = (name: string): string =>
   capitalised(name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`));
 const labelOf = (field: string): string => LABELS[field] ?? inWords(field.replace(/(Id|Url)$/, ''));
@@ -89,10 +89,11 @@ function show(rule: unknown, value: unknown): string {
 }
 
 function explain({ kind, reason, changes, message }: SetAside): string {
-  const { label } = kindOf(kind);
+  const { label, links } = kindOf(kind);
   if (reason === 'refused') return `The server did not accept this. ${message ?? ''}`.trim();
   if (reason === 'deleted') {
-    return `This ${label}, or what it belongs to, was deleted on another device. Using yours brings it back.`;
+    const orParent = Object.values(links).includes('delete') ? ', or what it belongs to,' : '';
+    return `This ${label}${orParent} was deleted on another device. Using yours brings it back.`;
   }
   return changes
     ? 'Another device changed the same details first.'
