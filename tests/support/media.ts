@@ -1,6 +1,9 @@
 import { createCipheriv, createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
+import { request as httpRequest } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import { HASH_BLOCK_BYTES, MAX_CHUNK_BYTES } from '@barrel/domain/upload/protocol';
 import { apiClient } from './server';
 
@@ -117,6 +120,35 @@ export async function putChunk(
     body: (spoil.body ?? file.subarray(start, end)) as BodyInit,
   });
   return { status: response.status, body: await response.json() };
+}
+
+/** A chunk whose body the caller writes, ends or cuts. A cut one's `reply` has status 0. */
+export function openChunk(
+  sender: Sender,
+  uploadUrl: string,
+  file: Uint8Array,
+  start = 0,
+  end = file.length,
+) {
+  const headers = chunkHeaders(sender, file, start, end);
+  const request = httpRequest(sender.url + uploadUrl, { method: 'PUT', headers, agent: false });
+  const reply = new Promise<{ status?: number; body?: unknown }>((resolve) => {
+    request.on('error', () => resolve({ status: 0 }));
+    request.on('response', async (response) => {
+      resolve({ status: response.statusCode, body: await json(response).catch(() => undefined) });
+    });
+  });
+  return { request, reply };
+}
+
+/** Waits for the server to bring a video, by itself, to a state with these fields. */
+export async function untilVideo(sender: Sender, id: string, wanted: object = { status: 'ready' }) {
+  const api = apiClient(sender.url, sender.token);
+  for (const deadline = Date.now() + 55_000; ; await pause(25)) {
+    const { body, text } = await api.get(`/videos/${id}`);
+    if (Object.entries(wanted).every(([field, value]) => body[field] === value)) return body;
+    if (Date.now() > deadline) throw new Error(`Waited for ${JSON.stringify(wanted)}, saw ${text}`);
+  }
 }
 
 async function upload(sender: Sender, collection: string, file: Uint8Array, fields: object) {

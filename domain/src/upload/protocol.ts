@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { VIDEO_STATUSES } from '../records/kinds/videos';
+import { VIDEO_STATUSES, video } from '../records/kinds/videos';
+import * as f from '../values/fields';
 
 const KiB = 1024;
 const MiB = 1024 * KiB;
@@ -63,3 +64,10 @@ export type MediaReply = z.infer<typeof mediaReply>;
 
 /** Asks to upload afresh. A ready file is discarded only if this is the server's hash of it. */
 export const restartRequest = z.object({ blockHash: z.string().max(64).nullable().default(null) });
+
+export const photoRequest = z.object({
+  id: f.id.optional(),
+  sizeBytes: video.fields.shape.sizeBytes,
+  /** Makes the photo this video's poster. Either may arrive first. */
+  videoId: f.optional(f.id),
+});
