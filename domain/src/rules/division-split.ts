@@ -16,7 +16,7 @@ export const USUAL_SPLIT = '4D standard';
 export const MAX_DIVISIONS = 10;
 
 function listItems(typed: string): string[] {
-  const items = typed.split(/[;|/]|,?\s/).filter(Boolean);
+  const items = typed.split(/[;|]|,?\s/).filter(Boolean);
   if (items.length > 1 || !typed.includes(',')) return items;
   // `1,2` may be two gaps, or one of 1.2 seconds.
   return /^\d+,\d+$/.test(typed) ? [] : typed.split(',');

@@ -12,7 +12,7 @@ export function RunsTab({ horse }: HorseTabProps): ReactElement {
   const { sync } = useRider();
   const runs = useOfHorse('run', horse.id);
   const [openId, setOpenId] = useState<string>();
-  const add = { label: 'Log run', onPress: () => nav.navigate('RunForm', { horseId: horse.id }) };
+  const add = { label: 'Add run', onPress: () => nav.navigate('RunForm', { horseId: horse.id }) };
   return (
     <List
       items={runs}
