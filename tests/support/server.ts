@@ -74,7 +74,12 @@ export async function startTestServer({
   const variables = { PORT: '0', LOG_LEVEL: 'silent', DATA_DIR: dataDir, ...storage.env, ...env };
   let aheadMs = 0;
   const boot = () =>
-    startServer(readSettings(variables), { now: () => new Date(Date.now() + aheadMs), ...options });
+    startServer(readSettings(variables), {
+      now: () => new Date(Date.now() + aheadMs),
+      ...options,
+      // Unless a test asks for ffmpeg, it behaves the same on a machine that has none.
+      media: { ffmpeg: false, ...options.media },
+    });
   let backend = await boot();
   let running = true;
   const { url } = backend;

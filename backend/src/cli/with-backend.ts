@@ -17,7 +17,10 @@ export async function withBackend<T>(
   settings: Settings,
   work: (backend: Backend) => Promise<T>,
 ): Promise<T> {
-  const backend = await buildBackend({ ...settings, logLevel: 'warn' }, { logTo: process.stderr });
+  const backend = await buildBackend(
+    { ...settings, logLevel: 'warn' },
+    { logTo: process.stderr, media: { runJobs: false } },
+  );
   try {
     return await work(backend);
   } finally {

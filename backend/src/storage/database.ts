@@ -49,15 +49,15 @@ async function postgres(connectionString: string): Promise<Dialect> {
   return new PostgresDialect({ pool });
 }
 
-/** Opens the database and brings its schema up to date. */
-export async function openDatabase(location: Location): Promise<Database> {
+/** Opens the database and brings its schema up to date, or up to the version that a backup has. */
+export async function openDatabase(location: Location, upTo?: string): Promise<Database> {
   const { databaseUrl, dataDir } = location;
   const db = new Kysely<Tables>({
     dialect: databaseUrl ? await postgres(databaseUrl) : sqlite(dataDir),
     plugins: [new CamelCasePlugin()],
   });
   try {
-    await migrate(db, engineOf(location));
+    await migrate(db, engineOf(location), upTo);
   } catch (error) {
     await db.destroy();
     throw error;

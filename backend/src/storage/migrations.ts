@@ -16,8 +16,14 @@ const STEPS: Record<string, SchemaStep> = {
   '006-market': createMarketTables,
 };
 
+export const SCHEMA_VERSIONS = Object.keys(STEPS);
+
 /** On PostgreSQL, Kysely holds a lock and a transaction, so processes may start together. */
-export async function migrate<Tables>(db: Kysely<Tables>, engine: Engine): Promise<void> {
+export async function migrate<Tables>(
+  db: Kysely<Tables>,
+  engine: Engine,
+  upTo = SCHEMA_VERSIONS.at(-1)!,
+): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(STEPS).map(([name, step]) => [
       name,
@@ -25,6 +31,6 @@ export async function migrate<Tables>(db: Kysely<Tables>, engine: Engine): Promi
     ]),
   );
   const provider = { getMigrations: async () => migrations };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider }).migrateTo(upTo);
   if (error) throw error;
 }
