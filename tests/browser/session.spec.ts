@@ -42,3 +42,18 @@ test('a reloaded screen keeps its place, and Back leads to Home', async ({ page 
   await expect(page.getByRole('heading', { name: 'Hi, Casey' })).toBeVisible();
   await expect(page).toHaveURL(/\/app\/home$/);
 });
+
+test('Home has two panes on a wide screen, and one on a small phone', async ({ page }) => {
+  const season = page.getByRole('button', { name: 'Season net' });
+  const more = page.getByRole('heading', { name: 'More' });
+  const gapAcross = async () => (await more.boundingBox())!.x - (await season.boundingBox())!.x;
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect.poll(gapAcross).toBeGreaterThan(400);
+  await expectAccessible(page);
+  await shot(page, 'home-wide');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect.poll(gapAcross).toBe(0);
+  await shot(page, 'home-small');
+});
