@@ -17,6 +17,8 @@ export interface NewUpload {
   source: PickedFile;
   /** The rest of the body that creates it on the server. */
   fields: Record<string, unknown>;
+  /** The server may have some of it already. */
+  resumed?: boolean;
 }
 
 /** Players on iOS go by a file's extension. */
@@ -120,7 +122,7 @@ export class UploadQueue {
     if (this.jobs.get(id)) return;
     const order = this.jobs.orderAt(kind === 'photo' ? 'front' : 'back');
     const job = { id, kind, fields, order, path: pathFor(upload), sizeBytes: source.size };
-    this.runner.effortOn(id).untouched = true;
+    this.runner.effortOn(id).untouched = !upload.resumed;
     await this.jobs.add({ ...job, received: [] }, source);
   }
 

@@ -12,7 +12,7 @@ import { hasStatus } from './remote';
 import { SignalSearch } from './signal-search';
 import type { UploadState } from './upload';
 
-const MAX_SERVER_ERRORS = 8;
+export const MAX_SERVER_ERRORS = 8;
 const MAX_MISMATCHES = 3;
 /** Tries that may end with nothing sent before the queue slows down. */
 const FREE_MISSES = 3;
