@@ -1,3 +1,4 @@
+import type { ByteRange, MediaKind } from '@barrel/domain/upload/protocol';
 import type { RawReply } from '../../api/failure';
 
 /** Whether the rider has the app in front of her. */
@@ -23,7 +24,11 @@ export interface ErrandInHand {
 }
 
 /** The system's uploader, which carries on while the app is frozen or dead. */
-export type Courier = (errand: Errand) => ErrandInHand;
+export interface Courier {
+  send: (errand: Errand) => ErrandInHand;
+  /** Only advice: a write may still fail. */
+  freeBytes: () => number;
+}
 
 export interface ServiceNotice {
   title: string;
@@ -37,4 +42,25 @@ export interface BackgroundService {
   start: (notice: ServiceNotice) => Promise<void>;
   update: (notice: ServiceNotice) => Promise<void>;
   stop: () => Promise<void>;
+}
+
+/** An upload that may be sent on any network. */
+export interface Parcel {
+  id: string;
+  kind: MediaKind;
+  path: string;
+  sizeBytes: number;
+  /** As the server last told it. */
+  received: ByteRange[];
+  createBody: object;
+}
+
+/** The queue, as the hand-over sees it. */
+export interface Lender {
+  /** In the order of sending, lent ones included. */
+  parcels: () => Parcel[];
+  lend: (id: string) => void;
+  reclaim: (id: string) => void;
+  report: (id: string, received: ByteRange[]) => void;
+  subscribe: (listener: () => void) => () => void;
 }
