@@ -15,6 +15,7 @@ const asIfUtc = ({ day, time }: WallTime): number => Date.parse(`${day}T${time}:
  * offset names that @date-fns/tz reads need polyfills on a phone's JavaScript engine.
  */
 export class ZoneClock {
+  readonly zone: string;
   private readonly numbers: Intl.DateTimeFormat;
 
   /** Without a zone it is the device's own. */
@@ -28,10 +29,7 @@ export class ZoneClock {
       minute: 'numeric',
       hour12: false,
     });
-  }
-
-  get zone(): string {
-    return this.numbers.resolvedOptions().timeZone;
+    this.zone = this.numbers.resolvedOptions().timeZone;
   }
 
   wallTime(instant: string | number): WallTime {

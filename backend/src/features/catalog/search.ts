@@ -17,6 +17,9 @@ export interface EventSearch {
   limit: number;
 }
 
+/** Beyond this, so many events match that reading them in order of date fills a page sooner. */
+const NARROW_MILES = 250;
+
 const position = z.tuple([z.string(), z.string()]);
 
 /** Public events and the rider's own, soonest first. */
@@ -36,9 +39,13 @@ export async function searchEvents(
     .limit(limit + 1);
   if (near) {
     const { x, y, z: up } = onSphere(near);
-    // The margin keeps an arena at the very centre in spite of rounding.
-    const least = Math.cos(Math.min(radiusMiles / EARTH_RADIUS_MILES, Math.PI)) - 1e-14;
+    // The margin, about a yard, keeps an arena at the very centre in spite of rounding.
+    const angle = Math.min(radiusMiles / EARTH_RADIUS_MILES + 1e-7, Math.PI);
+    const least = Math.cos(angle);
     query = query.where(sql<SqlBool>`x * ${x} + y * ${y} + z * ${up} >= ${least}`);
+    if (radiusMiles <= NARROW_MILES) {
+      query = query.where((eb) => eb.between('z', up - angle, up + angle));
+    }
   }
   if (to) query = query.where('startDate', '<=', to);
   if (association) query = query.where('associationWords', 'like', `%${wordsOf(association)}%`);

@@ -65,6 +65,12 @@ export const createCatalogTables: SchemaStep = async ({ schema }) => {
     .on('events')
     .columns(['startDate', 'id', 'endDate', 'x', 'y', 'z', 'privateTo', 'associationWords'])
     .execute();
+  // A short distance is a narrow band of latitude, which is quicker to read than that.
+  await schema
+    .createIndex('eventsByLatitude')
+    .on('events')
+    .columns(['z', 'x', 'y', 'startDate', 'endDate'])
+    .execute();
   for (const column of ['arenaId', 'createdBy', 'privateTo']) {
     await schema
       .createIndex(`eventsBy_${column}`)

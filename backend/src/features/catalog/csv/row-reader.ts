@@ -91,8 +91,9 @@ export class RowReader {
         label: labelOf(cell.heading),
         date: this.instant(cell, clock),
       })),
-      timeZone: clock.zone,
     });
+    // Checking a zone is slow, and the clock was made from a checked one.
+    fields.timeZone = clock.zone;
     const stray = fields.goRounds[goRoundOutside(fields, clock)];
     if (stray) throw new InvalidField(stray.label, "this is outside the event's days");
     const key = this.text(row, 'key');
