@@ -1,4 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import type { RecordOf } from '../records/registry';
 import { dayOf, formatDay, type Day, type DayRange } from '../values/day';
 
@@ -6,7 +11,7 @@ type Item = RecordOf<'calendarItem'>;
 
 const NEXT_UP = 3;
 /** Home lists deadlines this far ahead, and unpaid fees this far back. */
-export const DEADLINE_DAYS = 14;
+const DEADLINE_DAYS = 14;
 
 export function daysOf({ start, end }: Pick<Item, 'start' | 'end'>): DayRange {
   return { from: dayOf(new Date(start)), to: dayOf(new Date(end ?? start)) };
@@ -47,4 +52,40 @@ export function formatDays(from: Day, to: Day): string {
   }
   const sameYear = from.slice(0, 4) === to.slice(0, 4);
   return `${formatDay(from, sameYear ? 'MMM d' : undefined)} – ${formatDay(to)}`;
+}
+
+/** `Overdue`, `Today`, `Tomorrow` or `In 5 days` */
+export function dueLabel(item: Item, now: Date): string {
+  if (!isAhead(item, now)) return 'Overdue';
+  const days = differenceInCalendarDays(item.start, now);
+  if (days < 1) return 'Today';
+  return days === 1 ? 'Tomorrow' : `In ${days} days`;
+}
+
+/** The items that touch any of these days on the device's calendar. */
+export function itemsOn(items: readonly Item[], { from, to }: DayRange): Item[] {
+  const first = parseISO(from).toISOString();
+  const beyond = addDays(parseISO(to), 1).toISOString();
+  return items.filter(({ start, end }) => start < beyond && (end ?? start) >= first);
+}
+
+/** The first day of the month that is `months` after this day's. */
+export function shiftMonth(day: Day, months: number): Day {
+  return dayOf(addMonths(startOfMonth(parseISO(day)), months));
+}
+
+export function monthOf(day: Day): DayRange {
+  return { from: shiftMonth(day, 0), to: dayOf(endOfMonth(parseISO(day))) };
+}
+
+/** The day's month in weeks from Sunday, with gaps before its first day and after its last. */
+export function monthWeeks(day: Day): (Day | undefined)[][] {
+  const first = startOfMonth(parseISO(day));
+  const length = endOfMonth(first).getDate();
+  return Array.from({ length: Math.ceil((first.getDay() + length) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (_, weekday) => {
+      const offset = week * 7 + weekday - first.getDay();
+      return offset >= 0 && offset < length ? dayOf(addDays(first, offset)) : undefined;
+    }),
+  );
 }
