@@ -1,7 +1,8 @@
-import type { RiderBase, RiderService } from '@/core/session/rider';
+import { Outbox } from '@/core/messages/outbox';
+import type { RiderBase } from '@/core/session/rider';
 
-export type Messages = RiderService;
+export type Messages = Outbox;
 
-export async function openMessages(_base: RiderBase): Promise<Messages> {
-  return { close: async () => {} };
+export function openMessages(base: RiderBase): Promise<Messages> {
+  return Outbox.open(base);
 }

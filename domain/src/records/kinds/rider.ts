@@ -23,11 +23,13 @@ export const user = declareKind({
   owned: { email: z.string().default('') },
 });
 
-const membership = z.object({
+export const membership = z.object({
   association: f.requiredText(),
   number: f.text(),
   photoUrl: f.optional(f.photoRef),
 });
+
+export type Membership = z.output<typeof membership>;
 
 export const profile = declareKind({
   path: '/profiles',
