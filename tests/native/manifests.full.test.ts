@@ -62,7 +62,9 @@ describe('the generated native projects', () => {
   afterAll(() => rm(temp, { recursive: true, force: true }));
 
   it('let iOS run the safety net and count trips in the background', () => {
-    expect(usual.info.UIBackgroundModes).toEqual(expect.arrayContaining(['processing', 'location']));
+    expect(usual.info.UIBackgroundModes).toEqual(
+      expect.arrayContaining(['processing', 'location']),
+    );
     expect(usual.info.BGTaskSchedulerPermittedIdentifiers).toEqual([
       'com.expo.modules.backgroundtask.processing',
     ]);

@@ -4,5 +4,5 @@ import type * as phone from './local-notifications';
 const nothing = async (): Promise<void> => {};
 
 export const openChannel: typeof phone.openChannel = nothing;
-export const askToNotify: typeof phone.askToNotifyOnce = nothing;
+export const askToNotify: typeof phone.askToNotify = nothing;
 export const notifyNow: typeof phone.notifyNow = nothing;

@@ -3,5 +3,5 @@ import { runtime } from '.';
 
 defineSafetyNet(async (timeUp) => {
   const rider = await runtime.rider();
-  await rider?.uploads.catchUp(timeUp);
+  await rider?.uploads.background.catchUp(timeUp);
 });

@@ -52,7 +52,10 @@ export class Picks {
       const noted = await storage.get(KEY);
       const files = await interrupted();
       if (files.length === 0) return;
-      await file(files, noted ? (JSON.parse(noted) as PickIntent) : { source: 'camera', links: {} });
+      await file(
+        files,
+        noted ? (JSON.parse(noted) as PickIntent) : { source: 'camera', links: {} },
+      );
       await this.note(null);
     };
     // Android may also end only the screen and leave JavaScript running, so look at each return.

@@ -1,4 +1,3 @@
-import type { ByteRange, MediaKind } from '@barrel/domain/upload/protocol';
 import type { RawReply } from '../../api/failure';
 
 /** Whether the rider has the app in front of her. */
@@ -44,23 +43,11 @@ export interface BackgroundService {
   stop: () => Promise<void>;
 }
 
-/** An upload that may be sent on any network. */
-export interface Parcel {
-  id: string;
-  kind: MediaKind;
-  path: string;
-  sizeBytes: number;
-  /** As the server last told it. */
-  received: ByteRange[];
-  createBody: object;
-}
-
-/** The queue, as the hand-over sees it. */
-export interface Lender {
-  /** In the order of sending, lent ones included. */
-  parcels: () => Parcel[];
-  lend: (id: string) => void;
-  reclaim: (id: string) => void;
-  report: (id: string, received: ByteRange[]) => void;
-  subscribe: (listener: () => void) => () => void;
+/** What a platform does to keep the queue going once the rider has left the app. */
+export interface Background {
+  /** `handover`: iOS sends the chunks. `service`: Android keeps us running. `none`: only while open. */
+  mode: 'handover' | 'service' | 'none';
+  /** Uses time that the system gave in the background. */
+  catchUp: (timeUp: Promise<void>) => Promise<void>;
+  close: () => Promise<void>;
 }
