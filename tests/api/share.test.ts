@@ -58,7 +58,8 @@ it('keeps a name as text', async () => {
 it('keeps one link until it is revoked, and never gives an old one again', async () => {
   const { rider, horse, route, token, view } = await sharedHorse();
   expect(await rider.create(route, {})).toEqual({ token });
-  for (const _ of [1, 2]) expect((await rider.delete(route)).status).toBe(204);
+  expect((await rider.delete(route)).status).toBe(204);
+  expect((await rider.delete(route)).status).toBe(204);
   expect((await rider.ok('GET', `/horses/${horse.id}`)).shareToken).toBeNull();
   await expectNotAvailable(view());
 

@@ -16,6 +16,6 @@ export const MONTH_NAMES = [
 ] as const;
 
 /** `March 2027`. Unlike `formatDay`, it is cheap enough to call for every row of a long list. */
-export function monthOf(day: Day): string {
+export function monthLabel(day: Day): string {
   return `${MONTH_NAMES[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
 }

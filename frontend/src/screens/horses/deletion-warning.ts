@@ -1,4 +1,5 @@
-import { filterLedger, ledgerOf, ledgerTotals } from '@barrel/domain/rules/ledger-book';
+import type { RecordOf } from '@barrel/domain/records/registry';
+import { ledgerOf, ledgerTotals } from '@barrel/domain/rules/ledger-book';
 import { formatCents } from '@barrel/domain/values/money';
 import { counted } from '@barrel/domain/values/words';
 import type { RecordStore } from '@/core/records';
@@ -11,7 +12,7 @@ function listed(parts: string[]): string {
 
 /** Names everything that goes with a horse, the gravest first. */
 export function deletionWarning(records: RecordStore, horseId: string): string {
-  const of = <K extends Linked>(kind: K): ReturnType<typeof records.all<K>> =>
+  const of = <K extends Linked>(kind: K): RecordOf<K>[] =>
     records.all(kind).filter((record) => record.horseId === horseId);
   const sources = {
     run: of('run'),
@@ -20,7 +21,7 @@ export function deletionWarning(records: RecordStore, horseId: string): string {
     transaction: of('transaction'),
     maintenanceLog: [],
   };
-  const { income, expenses } = ledgerTotals(filterLedger(ledgerOf(sources), { horseId }));
+  const { income, expenses } = ledgerTotals(ledgerOf(sources));
   const videos = of('video').filter((video) => !video.trashed);
   const unsent = videos.filter((video) => video.status !== 'ready').length;
   const careCount = sources.healthRecord.length + sources.nutritionEntry.length;

@@ -3,7 +3,7 @@ import type { RecordOf } from '@barrel/domain/records/registry';
 import { filterLedger, ledgerTotals } from '@barrel/domain/rules/ledger-book';
 import { seasonOf, seasonRange, type Season } from '@barrel/domain/rules/season';
 import { formatCents } from '@barrel/domain/values/money';
-import { monthOf } from '@barrel/domain/values/months';
+import { monthLabel } from '@barrel/domain/values/months';
 import { useMemo, useState, type ReactElement } from 'react';
 import {
   ChipRow,
@@ -35,7 +35,7 @@ interface Filters {
 
 const NO_FILTERS: Filters = { season: null, category: null, horseId: null };
 const CATEGORY_OPTIONS = categoryOptions(CATEGORIES);
-const monthHeading = (transaction: Transaction): string => monthOf(transaction.date);
+const monthHeading = (transaction: Transaction): string => monthLabel(transaction.date);
 
 export function MoneyScreen(): ReactElement {
   const { sync } = useRider();

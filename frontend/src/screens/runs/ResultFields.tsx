@@ -75,11 +75,13 @@ export function ResultFields({ form }: { form: AppForm<TypedRun, SavedRun> }): R
             big
           />
         </Columns>
-        <Row gap="xl">
-          <Chip label="No time" selected={time.trim() === ''} onPress={() => set('timeSec', '')} />
-          <Stack grow>
-            <SwitchField control={control} name="penalty" label="Knocked barrel" />
-          </Stack>
+        <Row>
+          <Chip
+            icon="close-circle-outline"
+            label="No time"
+            selected={time.trim() === ''}
+            onPress={() => set('timeSec', '')}
+          />
         </Row>
         {gap !== undefined && (
           <Banner
@@ -94,6 +96,7 @@ export function ResultFields({ form }: { form: AppForm<TypedRun, SavedRun> }): R
             }
           />
         )}
+        <SwitchField control={control} name="penalty" label="Knocked barrel" />
       </Stack>
       <PickerField
         control={control}

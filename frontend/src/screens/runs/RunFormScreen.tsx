@@ -10,6 +10,7 @@ import { useOpenedRecord } from '@/hooks/useOpenedRecord';
 import { useNewId } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useParams } from '@/navigation';
+import { EventFields } from '../events/EventFields';
 import { HorseField } from '../horses/HorseField';
 import { RecordMissing } from '../horses/RecordMissing';
 import { ResultFields } from './ResultFields';
@@ -51,6 +52,7 @@ function RunForm({ run, prefill }: { run?: RecordOf<'run'>; prefill: RunPrefill 
   return (
     <FormPage title={run ? 'Edit run' : 'Log a run'} form={form} onSave={save}>
       <HorseField control={control} name="horseId" label="Horse" />
+      <EventFields form={form} />
       <DayField control={control} name="date" label="Date" />
       <ResultFields form={form} />
       <Columns>

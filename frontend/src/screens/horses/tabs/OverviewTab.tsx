@@ -1,9 +1,21 @@
+import { nextUp } from '@barrel/domain/rules/event-agenda';
 import { useState, type ReactElement } from 'react';
-import { ActionTile, Banner, Button, Columns, ScrollBody, Stack, Text } from '@/components';
+import {
+  ActionTile,
+  Banner,
+  Button,
+  Columns,
+  ScrollBody,
+  SectionLabel,
+  Stack,
+  Text,
+} from '@/components';
 import { PhotoAvatar } from '@/components/photos';
 import { useRider } from '@/context/SessionContext';
+import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
 import { useNav } from '@/navigation';
+import { ItemRow } from '../../calendar/ItemRow';
 import { EarningsBoard, EarningsTable } from '../../money/EarningsSummary';
 import { describeHorse } from '../horse-options';
 import { ShareSheet } from '../ShareSheet';
@@ -15,6 +27,7 @@ export function OverviewTab({ horse }: HorseTabProps): ReactElement {
   const nav = useNav();
   const { records, sync } = useRider();
   const runs = useOfHorse('run', horse.id);
+  const [next] = nextUp(useOfHorse('calendarItem', horse.id), useNow());
   const description = describeHorse(horse, useToday());
   const deleteHorse = useDeleteHorse(horse);
   const [sharing, setSharing] = useState(false);
@@ -63,6 +76,12 @@ export function OverviewTab({ horse }: HorseTabProps): ReactElement {
           onPress={() => setSharing(true)}
         />
       </Columns>
+      {next && (
+        <>
+          <SectionLabel title="Next" />
+          <ItemRow item={next} withDay />
+        </>
+      )}
       <EarningsTable runs={runs} />
       <Columns>
         {!horse.archived && (
