@@ -1,9 +1,11 @@
+import { toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import type { PickedPhoto } from '@/core/photos/kept-photos';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -12,7 +14,7 @@ const LONGEST_SIDE = 2048;
 const QUALITY = 0.85;
 
 /** The server reads no HEIC. Drawing the picture anew also leaves its location behind. */
-async function asJpeg(uri: string): Promise<string> {
+async function asJpeg(uri: string): Promise<PickedPhoto> {
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
   const { width, height } = image;
@@ -21,14 +23,14 @@ async function asJpeg(uri: string): Promise<string> {
     const size = width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
     image = await context.resize(size).renderAsync();
   }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY, base64: true });
   image.release();
   context.release();
-  return saved.uri;
+  return { uri: saved.uri, bytes: toByteArray(saved.base64 ?? '') };
 }
 
-/** Gives the address of a JPEG on this device, or null if the rider backs out. */
-export async function pickPhoto(source: PhotoSource): Promise<string | null> {
+/** Gives a JPEG, or null if the rider backs out. */
+export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto | null> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
     throw new Error('Allow this app to use the camera in your phone’s settings.');
   }

@@ -1,6 +1,8 @@
+import type { KeptPhotos } from '@/core/photos/kept-photos';
 import type { RiderBase, RiderService } from '@/core/session/rider';
 import { openLibrary, type Library } from './library';
 import { openMessages, type Messages } from './messages';
+import { openPhotos } from './photos';
 import { openReminders, type Reminders } from './reminders';
 import { openTrips, type Trips } from './trips';
 import { openUploads, type Uploads } from './uploads';
@@ -8,6 +10,7 @@ import { openUploads, type Uploads } from './uploads';
 /** A signed-in rider with all her services, as screens and background tasks use her. */
 export interface Rider extends RiderBase, RiderService {
   uploads: Uploads;
+  photos: KeptPhotos;
   library: Library;
   reminders: Reminders;
   trips: Trips;
@@ -25,6 +28,7 @@ export async function equipRider(base: RiderBase): Promise<Rider> {
   return {
     ...base,
     uploads,
+    photos: openPhotos(base, uploads),
     library,
     reminders,
     trips,

@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { usePhotoUri } from './usePhotoUri';
 
 interface PhotoProps {
-  /** One of the rider's own photos, as a record names it: `/photos/<id>`. */
+  /** `/photos/<id>` for the rider's own, or any other picture's path on our server. */
   photoUrl: string | null | undefined;
   /** What it shows, for a screen reader. */
   label: string;

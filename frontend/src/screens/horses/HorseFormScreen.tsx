@@ -6,6 +6,7 @@ import { capitalised } from '@barrel/domain/values/words';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { Columns } from '@/components';
+import { PhotoField } from '@/components/photos';
 import { useRider } from '@/context/SessionContext';
 import { ChipsField, FormPage, TextField, useAppForm } from '@/forms';
 import { useOpenedRecord } from '@/hooks/useOpenedRecord';
@@ -49,6 +50,7 @@ function HorseForm({ horse }: { horse?: RecordOf<'horse'> }): ReactElement {
         <TextField control={control} name="birthYear" label="Birth year" kind="whole" />
       </Columns>
       <ChipsField control={control} name="sex" label="Sex" options={SEX_OPTIONS} optional />
+      <PhotoField control={control} name="photoUrl" label="Photo" />
     </FormPage>
   );
 }
