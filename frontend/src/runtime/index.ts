@@ -1,5 +1,4 @@
 import { AppState } from 'react-native';
-import { httpTransport } from '@/api/client';
 import { systemClock } from '@/core/ports';
 import { Session } from '@/core/session/session';
 import { newId } from '@/platform/ids';
@@ -8,6 +7,7 @@ import { watchNetwork } from '@/platform/network';
 import { serverUrl } from '@/platform/server-url';
 import { claimInstance } from '@/platform/sole-instance';
 import { tokenVault } from '@/platform/token-vault';
+import { deviceTransport } from '@/platform/transport';
 import { equipRider, type Rider } from './rider';
 
 export interface RunningApp {
@@ -19,7 +19,7 @@ export interface RunningApp {
 async function launch(): Promise<RunningApp> {
   const session = new Session({
     serverUrl: serverUrl(),
-    transport: httpTransport(serverUrl()),
+    transport: deviceTransport(serverUrl()),
     storage: deviceStore,
     vault: tokenVault,
     network: await watchNetwork(),

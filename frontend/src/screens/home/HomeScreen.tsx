@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { Columns, Screen, TwoPanes } from '@/components';
 import { useRider } from '@/context/SessionContext';
+import { HomeAgenda } from '@/screens/calendar/HomeAgenda';
+import { RemindersBanner } from '@/screens/calendar/RemindersBanner';
 import { SeasonSummary } from '@/screens/money/SeasonSummary';
 import { LogRunButton } from '@/screens/runs/LogRunButton';
 import { SyncBanners } from '@/screens/sync/SyncBanners';
+import { UploadsLine } from '@/screens/uploads/UploadsLine';
 import { HomeHeader } from './HomeHeader';
 import { SectionLinks } from './SectionLinks';
 
@@ -16,6 +19,8 @@ export function HomeScreen(): ReactElement {
         left={
           <>
             <SyncBanners />
+            <RemindersBanner />
+            <UploadsLine />
             <SeasonSummary />
             <Columns>
               <LogRunButton />
@@ -24,6 +29,7 @@ export function HomeScreen(): ReactElement {
         }
         right={
           <>
+            <HomeAgenda />
             <SectionLinks />
           </>
         }
