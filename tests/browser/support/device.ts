@@ -53,7 +53,10 @@ export async function openDevice(
     openTab: (name: string) => page.getByRole('tab', { name, exact: true }).last().click(),
     /** No signal, and the browser knows it. The app can still be reloaded. */
     async goOffline() {
-      await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+      // Not `controller`: a page that was loading while the worker activated never gets one.
+      const workerState = async () =>
+        (await navigator.serviceWorker.getRegistration())?.active?.state;
+      await expect.poll(() => page.evaluate(workerState)).toBe('activated');
       gate.shut();
       await context.setOffline(true);
     },
