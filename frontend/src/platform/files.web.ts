@@ -1,4 +1,5 @@
 import { createStore, get, promisifyRequest } from 'idb-keyval';
+import type { PickedFile } from '@/core/uploads';
 import type * as phone from './files';
 
 /** IndexedDB, because the origin's private file system is absent over plain HTTP. */
@@ -10,6 +11,19 @@ function change(apply: (store: IDBObjectStore) => void): Promise<void> {
     return promisifyRequest(store.transaction);
   });
 }
+
+async function blobOf({ uri, file }: PickedFile): Promise<Blob> {
+  return file ?? (await fetch(uri)).blob();
+}
+
+async function readRange(blob: Blob, start: number, end: number): Promise<Uint8Array> {
+  return new Uint8Array(await blob.slice(start, end).arrayBuffer());
+}
+
+export const bytesOf: typeof phone.bytesOf = (picked) => ({
+  size: picked.size,
+  read: async (start, end) => readRange(await blobOf(picked), start, end),
+});
 
 export const openFiles: typeof phone.openFiles = (riderId) => {
   const keyOf = (path: string): string => (path ? `${riderId}/${path}` : riderId);
@@ -38,10 +52,10 @@ export const openFiles: typeof phone.openFiles = (riderId) => {
   }
 
   return {
-    async adopt({ uri, file }, path) {
+    async adopt(picked, path) {
       // Asks the browser not to clear the store when the disk runs low.
       void navigator.storage?.persist();
-      const blob = file ?? (await (await fetch(uri)).blob());
+      const blob = await blobOf(picked);
       // Some browsers store a File as a link to the original, which the rider may then delete.
       await put(path, blob.slice(0, blob.size, blob.type));
     },
@@ -57,7 +71,7 @@ export const openFiles: typeof phone.openFiles = (riderId) => {
 
     size: async (path) => (await find(path))?.size,
     read: async (path, start, end) =>
-      new Uint8Array(await (await open(path)).slice(start, end).arrayBuffer()),
+      readRange(await open(path), start, end),
     readText: async (path) => (await open(path)).text(),
     write: (path, content) => put(path, new Blob([content as BlobPart])),
 
