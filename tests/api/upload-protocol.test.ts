@@ -12,6 +12,7 @@ import {
   untilVideo,
   uploadVideo,
 } from '../support/media';
+import { PATIENTLY } from '../support/media-storage';
 import { startTestServer, type TestRider, type TestServer } from '../support/server';
 
 const LIMIT = 524_288_000;
@@ -21,7 +22,7 @@ let server: TestServer;
 let rider: TestRider;
 
 beforeAll(async () => {
-  server = await startTestServer({ media: { ffmpeg: false } });
+  server = await startTestServer();
   rider = await server.signUp();
 });
 afterAll(() => server.close());
@@ -112,7 +113,7 @@ describe('a chunk', () => {
     const stalled = openChunk(rider, uploadUrl, file, 0, 2 * UNIT);
     stalled.request.write(Buffer.alloc(UNIT));
     await expect
-      .poll(async () => (await rider.get(uploadUrl)).body.lastByteAt, { timeout: 30_000 })
+      .poll(async () => (await rider.get(uploadUrl)).body.lastByteAt, PATIENTLY)
       .not.toBeNull();
     expect(await received(uploadUrl)).toEqual([]);
     expect((await putChunk(rider, uploadUrl, file)).status).toBe(200);
@@ -312,7 +313,7 @@ describe('fault 15: DELETE', () => {
     const slow = openChunk(rider, uploadUrl, file);
     slow.request.write(file.subarray(0, UNIT));
     await expect
-      .poll(async () => (await rider.get(uploadUrl)).body.lastByteAt, { timeout: 30_000 })
+      .poll(async () => (await rider.get(uploadUrl)).body.lastByteAt, PATIENTLY)
       .not.toBeNull();
     await rider.delete(`/videos/${id}`);
     slow.request.end(file.subarray(UNIT));

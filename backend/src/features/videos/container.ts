@@ -77,6 +77,8 @@ export function remux(from: string, to: string, signal: AbortSignal): Promise<st
       tags: {},
       copy: { mode: 'forced', shiftTolerance: Infinity },
     });
+    // A track's title is copied apart from the tags, and may name a place too.
+    for (const track of conversion.output.tracks) delete track.metadata.name;
     const cancel = (): void => void conversion.cancel().catch(() => {});
     signal.addEventListener('abort', cancel);
     try {

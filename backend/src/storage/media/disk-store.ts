@@ -81,8 +81,8 @@ export class DiskStore implements MediaStore {
     return this.pathOf(key);
   }
 
-  removeFolder(folder: string): Promise<void> {
-    return rm(this.pathOf(folder), { recursive: true, force: true });
+  async removeFolder(folder: string): Promise<void> {
+    await rm(this.pathOf(folder), { recursive: true, force: true });
   }
 
   writePiece(folder: string, [start, end]: ByteRange, bytes: Bytes): Promise<string> {
