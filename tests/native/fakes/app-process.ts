@@ -12,6 +12,12 @@ export class AppProcess {
   private state: 'running' | 'frozen' | 'dead' = 'running';
   private held: (() => void)[] = [];
 
+  private elapsed = 0;
+  private readAt = performance.now();
+
+  /** `haste` is how many times faster than real time its clock runs. */
+  constructor(private readonly haste = () => 1) {}
+
   get running() {
     return this.state === 'running';
   }
@@ -39,10 +45,15 @@ export class AppProcess {
   }
 
   readonly clock = {
-    now: () => performance.now(),
+    now: () => {
+      const now = performance.now();
+      this.elapsed += (now - this.readAt) * this.haste();
+      this.readAt = now;
+      return this.elapsed;
+    },
     after: (ms: number, run: () => void) => {
       let cancelled = false;
-      const timer = setTimeout(() => this.deliver(() => cancelled || run()), ms);
+      const timer = setTimeout(() => this.deliver(() => cancelled || run()), ms / this.haste());
       return () => {
         cancelled = true;
         clearTimeout(timer);
