@@ -1,4 +1,5 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { delay } from '@/core/handover/delay';
 import type { Clock } from '@/core/ports';
 import type { Digest } from '@/core/uploads/ports';
 
@@ -10,7 +11,7 @@ export function deviceDigest(clock: Clock): Digest {
   return async (bytes) => {
     const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
     if (clock.now() - pausedAt > FRAME_MS) {
-      await new Promise<void>((resume) => clock.after(0, resume));
+      await delay(clock, 0);
       pausedAt = clock.now();
     }
     return new Uint8Array(hash);

@@ -70,8 +70,7 @@ export const openFiles: typeof phone.openFiles = (riderId) => {
     },
 
     size: async (path) => (await find(path))?.size,
-    read: async (path, start, end) =>
-      readRange(await open(path), start, end),
+    read: async (path, start, end) => readRange(await open(path), start, end),
     readText: async (path) => (await open(path)).text(),
     write: (path, content) => put(path, new Blob([content as BlobPart])),
 

@@ -1,5 +1,6 @@
 import type { RiderBase } from '../session/rider';
 import { isUnderWay, type Upload, type UploadQueue } from '../uploads';
+import { delay } from './delay';
 import { needsSending } from './workload';
 
 /** Longer than most dropouts, and short enough not to hold the phone awake for nothing. */
@@ -24,6 +25,6 @@ export async function catchUp(
   do {
     await queue.whenIdle();
     if (!some(needsSending)) return;
-    await new Promise<void>((resume) => clock.after(WAIT_FOR_SIGNAL_MS, resume));
+    await delay(clock, WAIT_FOR_SIGNAL_MS);
   } while (some(({ state }) => isUnderWay(state)));
 }

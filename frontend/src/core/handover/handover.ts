@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import type { RiderBase } from '../session/rider';
 import type { Lender, Parcel } from '../uploads';
 import { sleep } from '../uploads/waiting';
+import { delay } from './delay';
 import { Loans, type Loan, type LoanPorts } from './loans';
 import { Lookout } from './lookout';
 import type { BackgroundService, Presence } from './ports';
@@ -9,6 +10,8 @@ import type { BackgroundService, Presence } from './ports';
 const LOOK_EVERY_MS = { watching: 1000, away: 60_000 };
 /** iOS retries no HTTP error. We do, but not for ever: the safety net comes later. */
 const ROUNDS_WHILE_AWAY = 3;
+/** Tasks are made one by one on a native thread, which must get through them before the freeze. */
+const MS_TO_MAKE_A_TASK = 10;
 const BORROWING_TIME = { title: 'Uploads', text: 'Handing over', percent: 0 };
 
 export interface HandoverPorts extends LoanPorts, Pick<RiderBase, 'api' | 'clock' | 'network'> {
@@ -110,7 +113,7 @@ export class Handover {
   }
 
   private async handOver(parcels: Parcel[]): Promise<void> {
-    const { api, service } = this.ports;
+    const { api, service, presence } = this.ports;
     const roundsOf = (id: string): number => this.rounds.get(id) ?? 0;
     const due = parcels.filter(
       ({ id }) => !this.loans.out.has(id) && roundsOf(id) < ROUNDS_WHILE_AWAY,
@@ -123,6 +126,8 @@ export class Handover {
         this.rounds.set(parcel.id, roundsOf(parcel.id) + 1);
         await this.loans.lend(parcel, token, () => this.onLoanEnd(parcel.id));
       }
+      const tasks = due.flatMap(({ id }) => this.loans.out.get(id)?.errands ?? []);
+      if (!presence.inFront()) await delay(this.ports.clock, tasks.length * MS_TO_MAKE_A_TASK);
     } finally {
       await service.stop();
     }
@@ -154,7 +159,7 @@ export class Handover {
   /** Until the system's tasks have been seen at work, or been taken back. */
   private async untilJudged(): Promise<void> {
     while (this.visiting && !this.closed && this.loans.out.size > 0 && !this.lookout.sawMovement) {
-      await new Promise<void>((next) => this.ports.clock.after(LOOK_EVERY_MS.watching, next));
+      await delay(this.ports.clock, LOOK_EVERY_MS.watching);
     }
   }
 }

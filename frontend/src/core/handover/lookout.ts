@@ -15,6 +15,7 @@ export class Lookout {
   sawMovement = false;
   private readonly lastByteAt = new Map<string, string | null>();
   private stillSince?: number;
+  private lookedAt = 0;
 
   constructor(
     private readonly ports: Pick<RiderBase, 'api' | 'clock'>,
@@ -22,7 +23,7 @@ export class Lookout {
   ) {}
 
   get quiet(): boolean {
-    return this.stillSince !== undefined && this.ports.clock.now() - this.stillSince >= QUIET_MS;
+    return this.stillSince !== undefined && this.lookedAt - this.stillSince >= QUIET_MS;
   }
 
   reset(): void {
@@ -57,6 +58,7 @@ export class Lookout {
     const moved = this.lastByteAt.has(id) && this.lastByteAt.get(id) !== lastByteAt;
     this.lastByteAt.set(id, lastByteAt);
     this.sawMovement ||= moved;
-    if (moved || this.stillSince === undefined) this.stillSince = this.ports.clock.now();
+    this.lookedAt = this.ports.clock.now();
+    if (moved || this.stillSince === undefined) this.stillSince = this.lookedAt;
   }
 }

@@ -33,7 +33,8 @@ export class Picks {
 
   /** Empty if the rider backs out. Queue a recording at once: until then it is in a cache. */
   async pick(source: PickSource, links: PickLinks = {}): Promise<PickedFile[]> {
-    // Not awaited, since a browser opens its picker only straight after a tap.
+    // Not awaited, since Safari opens its picker only straight after a tap. The camera's
+    // permission check gives the write time to land.
     const noted = this.note(JSON.stringify({ source, links } satisfies PickIntent));
     try {
       return await this.ports.open[source]();
