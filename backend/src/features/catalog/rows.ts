@@ -1,24 +1,14 @@
 import type { FieldsOf, RecordOf } from '@barrel/domain/records/registry';
-import { METERS_PER_MILE, type Point } from '@barrel/domain/values/geo';
+import type { Point } from '@barrel/domain/values/geo';
 import { searchWords } from '@barrel/domain/values/search-text';
 import type { Database } from '../../storage/database';
 import type { CatalogTables } from '../../storage/tables/catalog';
+import { onSphere } from '../places/sphere';
 
 export type Arena = RecordOf<'arena'>;
 export type Event = RecordOf<'event'>;
 export type EventRow = CatalogTables['events'];
 export type ArenaRow = CatalogTables['catalogArenas'];
-
-/** The radius that `milesBetween` uses, so that a search and the distances it shows agree. */
-export const EARTH_RADIUS_MILES = 6_378_137 / METERS_PER_MILE;
-
-export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
-
-export function onSphere({ lat, lng }: Point): { x: number; y: number; z: number } {
-  const ring = Math.cos(radians(lat));
-  const z = Math.sin(radians(lat));
-  return { x: ring * Math.cos(radians(lng)), y: ring * Math.sin(radians(lng)), z };
-}
 
 export function pointOf(arena: FieldsOf<'arena'> | null | undefined): Point | undefined {
   return arena && arena.lat !== null && arena.lng !== null

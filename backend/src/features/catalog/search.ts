@@ -1,9 +1,9 @@
 import type { Point } from '@barrel/domain/values/geo';
-import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage, type Page } from '../../http/paging';
 import type { Database } from '../../storage/database';
-import { EARTH_RADIUS_MILES, decode, onSphere, wordStarts, wordsOf, type Event } from './rows';
+import { inLatitudeBand, withinMiles } from '../places/sphere';
+import { decode, wordStarts, wordsOf, type Event } from './rows';
 
 export interface EventSearch {
   near?: Point;
@@ -37,16 +37,8 @@ export async function searchEvents(
     .orderBy('startDate')
     .orderBy('id')
     .limit(limit + 1);
-  if (near) {
-    const { x, y, z: up } = onSphere(near);
-    // The margin, about a yard, keeps an arena at the very centre in spite of rounding.
-    const angle = Math.min(radiusMiles / EARTH_RADIUS_MILES + 1e-7, Math.PI);
-    const least = Math.cos(angle);
-    query = query.where(sql<SqlBool>`x * ${x} + y * ${y} + z * ${up} >= ${least}`);
-    if (radiusMiles <= NARROW_MILES) {
-      query = query.where((eb) => eb.between('z', up - angle, up + angle));
-    }
-  }
+  if (near) query = query.where(withinMiles(near, radiusMiles));
+  if (near && radiusMiles <= NARROW_MILES) query = query.where(inLatitudeBand(near, radiusMiles));
   if (to) query = query.where('startDate', '<=', to);
   if (association) query = query.where('associationWords', 'like', `%${wordsOf(association)}%`);
   for (const start of wordStarts(q)) {

@@ -1,7 +1,8 @@
 import { METERS_PER_MILE, type Point } from '@barrel/domain/values/geo';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
-export const EARTH_RADIUS_MILES = 6_378_137 / METERS_PER_MILE;
+/** The radius that `milesBetween` uses, so that a search and the distances it shows agree. */
+const EARTH_RADIUS_MILES = 6_378_137 / METERS_PER_MILE;
 
 export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
@@ -18,4 +19,11 @@ export function withinMiles(centre: Point, miles: number): RawBuilder<SqlBool> {
   // The margin keeps a place at the very centre in spite of rounding.
   const least = Math.cos(Math.min(miles / EARTH_RADIUS_MILES, Math.PI)) - 1e-14;
   return sql<SqlBool>`x * ${x} + y * ${y} + z * ${z} >= ${least}`;
+}
+
+/** True of every row that is `withinMiles`, and a range that an index on `z` can serve. */
+export function inLatitudeBand(centre: Point, miles: number): RawBuilder<SqlBool> {
+  const { z } = onSphere(centre);
+  const reach = miles / EARTH_RADIUS_MILES + 1e-7;
+  return sql<SqlBool>`z between ${z - reach} and ${z + reach}`;
 }

@@ -3,6 +3,7 @@ import { searchWords } from '@barrel/domain/values/search-text';
 import type { Town } from '@barrel/domain/values/town';
 import { regionOf, type Region } from './regions';
 import { regionNames, worldTowns, zipTowns, type SourceTown } from './sources';
+import { radians } from './sphere';
 
 /** A ZIP code this near a listed town of its name belongs to that town. */
 const SAME_TOWN_MILES = 40;
@@ -143,7 +144,7 @@ export class TownList {
 
   /** Measures on a flat map, which is exact enough between neighbouring towns. */
   nearest({ lat, lng }: Point): number {
-    const narrowing = Math.cos((lat * Math.PI) / 180);
+    const narrowing = Math.cos(radians(lat));
     let [best, least] = [0, Infinity];
     for (let index = 0; index < this.count; index++) {
       const north = (this.rows[index * WIDTH + COLUMNS.lat] as number) / PER_DEGREE - lat;
