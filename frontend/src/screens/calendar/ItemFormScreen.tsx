@@ -1,4 +1,5 @@
 import type { RecordOf } from '@barrel/domain/records/registry';
+import { daysOf } from '@barrel/domain/rules/event-agenda';
 import type { Day } from '@barrel/domain/values/day';
 import { dequal } from 'dequal/lite';
 import { useState, type ReactElement } from 'react';
@@ -15,16 +16,17 @@ import { RecordMissing } from '../horses/RecordMissing';
 import { itemSchema, whenAsTyped } from './item-form';
 import { TYPE_OPTIONS, offsetOptions } from './item-types';
 
-function ItemForm({ item, day }: { item?: RecordOf<'calendarItem'>; day: Day }): ReactElement {
+function ItemForm({ item, day }: { item?: RecordOf<'calendarItem'>; day?: Day }): ReactElement {
   const { records, reminders } = useRider();
   const nav = useNav();
   const { reminderDefaults } = useUser();
   const event = useRecord('event', item?.eventId);
   const newId = useNewId();
+  const today = useToday();
   const [opened] = useState(() => ({
     type: item?.type ?? 'competition',
     title: item?.title ?? '',
-    when: item ? whenAsTyped(item) : { day, time: null, endDay: null, endTime: null },
+    when: item ? whenAsTyped(item) : { day: day ?? today, time: null, endDay: null, endTime: null },
     horseId: item?.horseId ?? null,
     reminders: item?.reminders ?? reminderDefaults,
   }));
@@ -37,6 +39,8 @@ function ItemForm({ item, day }: { item?: RecordOf<'calendarItem'>; day: Day }):
     const changes = { ...values, ...(!untouched && when) };
     await records.saveForm('calendarItem', item?.id ?? newId, item, changes);
     if (values.reminders.length > 0) void reminders.ask();
+    // Opened from a day in the calendar, it goes back to the day that the item is on.
+    if (day) nav.navigate('Calendar', { day: daysOf(when).from });
   }
 
   return (
@@ -93,7 +97,6 @@ function ItemForm({ item, day }: { item?: RecordOf<'calendarItem'>; day: Day }):
 export function ItemFormScreen(): ReactElement {
   const { itemId, day } = useParams<'CalendarItem'>();
   const item = useOpenedRecord('calendarItem', itemId);
-  const today = useToday();
   if (itemId && !item) return <RecordMissing noun="calendar item" />;
-  return <ItemForm item={item} day={day ?? today} />;
+  return <ItemForm item={item} day={day} />;
 }

@@ -3,7 +3,7 @@ import { formatDay, type Day } from '@barrel/domain/values/day';
 import * as f from '@barrel/domain/values/fields';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { Chip, ChipRow, Chips, Columns } from '@/components';
+import { Chip, ChipRow, Columns, Segmented } from '@/components';
 import { PlaceSheet, type Place } from '@/components/places/PlaceSheet';
 import { DayField, FormSheet, TextField, useAppForm } from '@/forms';
 
@@ -109,8 +109,7 @@ export function EventFilters({ filters, onChange }: FilterProps): ReactElement {
           onChange={(picked) => onChange({ place: picked })}
           onClose={sheet.onClose}
         >
-          <Chips
-            wrap
+          <Segmented
             label="Within"
             options={RADII}
             value={radiusMiles}
