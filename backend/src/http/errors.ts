@@ -48,7 +48,8 @@ export function asRefusal(error: unknown): ApiError | undefined {
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, details } =
     asRefusal(error) ?? new ApiError(500, 'internal', 'Something went wrong on the server');
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status >= 500 && !(error instanceof ApiError))
+    request.log.error({ err: error }, 'request failed');
   if (typeof details.retryAfter === 'number') reply.header('retry-after', details.retryAfter);
   void reply
     .code(status)

@@ -1,7 +1,9 @@
-import type { RiderBase, RiderService } from '@/core/session/rider';
+import type { RiderBase } from '@/core/session/rider';
+import { TripRecorder } from '@/core/trips/recorder';
+import { deviceGps } from '@/platform/gps';
 
-export type Trips = RiderService;
+export type Trips = TripRecorder;
 
-export async function openTrips(_base: RiderBase): Promise<Trips> {
-  return { close: async () => {} };
+export function openTrips(base: RiderBase): Promise<Trips> {
+  return TripRecorder.open(base, deviceGps());
 }

@@ -6,6 +6,7 @@ import { RemindersBanner } from '@/screens/calendar/RemindersBanner';
 import { SeasonSummary } from '@/screens/money/SeasonSummary';
 import { LogRunButton } from '@/screens/runs/LogRunButton';
 import { SyncBanners } from '@/screens/sync/SyncBanners';
+import { TripBanner } from '@/screens/travel/TripBanner';
 import { UploadsLine } from '@/screens/uploads/UploadsLine';
 import { HomeHeader } from './HomeHeader';
 import { SectionLinks } from './SectionLinks';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
             <SyncBanners />
             <RemindersBanner />
             <UploadsLine />
+            <TripBanner />
             <SeasonSummary />
             <Columns>
               <LogRunButton />

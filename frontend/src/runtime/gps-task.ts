@@ -1,0 +1,4 @@
+import { defineGpsTask } from '@/platform/gps';
+import { runtime } from '.';
+
+defineGpsTask(async (fixes) => (await runtime.rider())?.trips.take(fixes));
