@@ -31,8 +31,9 @@ const ROW = {
 };
 
 function csvOf(...changes: Record<string, string>[]) {
-  const rows = changes.map((change) => ({ ...ROW, ...change }));
-  const lines = [Object.keys(rows[0]!), ...rows.map(Object.values)];
+  const rows: Record<string, string>[] = changes.map((change) => ({ ...ROW, ...change }));
+  const headings = Object.keys(Object.assign({}, ...rows));
+  const lines = [headings, ...rows.map((row) => headings.map((heading) => row[heading] ?? ''))];
   return lines.map((cells) => cells.map((cell) => `"${cell}"`).join(',')).join('\n');
 }
 const load = (csv: string, order?: 'month-first' | 'day-first') =>
@@ -96,6 +97,7 @@ it.each([
   [{ 'Go 1': '2026-03-20 10:00' }, /Go 1: this is outside/],
   [{ Town: 'Springfield' }, /Town "Springfield": it could be/],
   [{ Town: 'Nowhereville' }, /no such town/],
+  [{ Latitude: '32.5', Longitude: '98' }, /far from Lipan, TX/],
   [{ 'Time zone': 'EST' }, /Time zone "EST"/],
   [{ Name: '' }, /Name: this is required/],
   [{ Name: 'Good' }, /same event as row 2/],

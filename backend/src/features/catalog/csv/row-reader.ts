@@ -3,10 +3,11 @@ import { event as eventKind } from '@barrel/domain/records/kinds/events';
 import type { FieldsOf } from '@barrel/domain/records/registry';
 import { goRoundOutside } from '@barrel/domain/rules/event-catalog';
 import { ZoneClock } from '@barrel/domain/rules/event-zone';
+import { milesBetween } from '@barrel/domain/values/geo';
 import { InvalidField, checked } from '@barrel/domain/values/invalid';
 import { townLabel, type Town } from '@barrel/domain/values/town';
 import type { Places } from '../../places/places';
-import { wordsOf } from '../rows';
+import { pointOf, wordsOf } from '../rows';
 import { provenOrder, readDate, readZone, type CellDate, type DateOrder } from './dates';
 import { headingOf, type Column, type Heading, type Row, type Table } from './table';
 
@@ -20,6 +21,9 @@ interface Cell {
   heading: string;
   text: string;
 }
+
+/** Any further, and a sign or a digit was mistyped. */
+const MAX_MILES_FROM_TOWN = 100;
 
 const DATED: Heading['role'][] = [
   'startDate',
@@ -40,7 +44,8 @@ function read<T>({ heading, text }: Cell, reader: (text: string) => T): T {
 
 function coordinate(text: string): number {
   const value = text.replace(',', '.').replace('−', '-');
-  if (!/^[-+]?\d+(\.\d+)?$/.test(value)) throw new Error('use decimal degrees, such as -98.2');
+  if (!/^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i.test(value))
+    throw new Error('use decimal degrees, such as -98.2');
   return Number(value);
 }
 
@@ -87,10 +92,12 @@ export class RowReader {
       entryOpen: instants('entryOpen', '00:00')[0],
       entryClose: instants('entryClose', '23:59')[0],
       feeDue: instants('fee', '23:59'),
-      goRounds: this.cells(row, 'goRound').map((cell) => ({
-        label: labelOf(cell.heading),
-        date: this.instant(cell, clock),
-      })),
+      goRounds: this.cells(row, 'goRound')
+        .map((cell) => ({
+          label: labelOf(cell.heading),
+          date: this.instant(cell, clock),
+        }))
+        .sort((a, b) => a.date.localeCompare(b.date)),
     });
     // Checking a zone is slow, and the clock was made from a checked one.
     fields.timeZone = clock.zone;
@@ -125,6 +132,11 @@ export class RowReader {
       name,
       city,
     });
+    const point = pointOf(fields);
+    if (town && point && milesBetween(town, point) > MAX_MILES_FROM_TOWN) {
+      const cause = `they are far from ${city}. In the Americas the longitude is negative`;
+      throw new InvalidField('Latitude and Longitude', cause);
+    }
     // With no town, only their coordinates tell two "County Fairgrounds" apart.
     const where = city ? wordsOf(city) : `${lat},${lng}`;
     return { ...fields, isApproximate, id: this.idOf('arena', wordsOf(name), where) };

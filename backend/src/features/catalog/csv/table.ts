@@ -3,12 +3,12 @@ import Papa from 'papaparse';
 
 /** Each column's spellings, without case, spaces or punctuation. The first is the template's. */
 const COLUMNS = {
-  key: ['Key', 'id', 'eventid'],
+  key: ['Key'],
   name: ['Name', 'event', 'eventname', 'title'],
   association: ['Association', 'assn', 'associations'],
   arena: ['Arena', 'arenaname', 'venue'],
   town: ['Town', 'city'],
-  state: ['State', 'province', 'region'],
+  state: ['State', 'province'],
   lat: ['Latitude', 'lat'],
   lng: ['Longitude', 'lng', 'lon', 'long'],
   timeZone: ['Time zone', 'zone', 'tz'],
