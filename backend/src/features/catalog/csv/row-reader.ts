@@ -91,7 +91,7 @@ export class RowReader {
       endDate: end ? this.date(end).day : startDate,
       entryOpen: instants('entryOpen', '00:00')[0],
       entryClose: instants('entryClose', '23:59')[0],
-      feeDue: instants('fee', '23:59'),
+      feeDue: instants('fee', '23:59').sort(),
       goRounds: this.cells(row, 'goRound')
         .map((cell) => ({
           label: labelOf(cell.heading),
