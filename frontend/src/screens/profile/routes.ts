@@ -1,5 +1,10 @@
 import type { Routes } from '@/navigation';
+import { ProfileScreen } from './ProfileScreen';
 
-export type ProfileParams = Record<never, never>;
+export type ProfileParams = {
+  Profile: undefined;
+};
 
-export const profileRoutes: Routes<ProfileParams> = {};
+export const profileRoutes: Routes<ProfileParams> = {
+  Profile: { component: ProfileScreen, title: 'Profile', path: 'profile', kind: 'push' },
+};

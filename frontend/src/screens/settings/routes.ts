@@ -1,5 +1,10 @@
 import type { Routes } from '@/navigation';
+import { SettingsScreen } from './SettingsScreen';
 
-export type SettingsParams = Record<never, never>;
+export type SettingsParams = {
+  Settings: undefined;
+};
 
-export const settingsRoutes: Routes<SettingsParams> = {};
+export const settingsRoutes: Routes<SettingsParams> = {
+  Settings: { component: SettingsScreen, title: 'Settings', path: 'settings', kind: 'push' },
+};

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, Row, Stack, Text, Touchable, useChoose } from '@/components';
+import { PhotoAvatar, usePickPhoto } from '@/components/photos';
+import { useUser } from '@/hooks/useRecords';
+import { fills, makeStyles } from '@/theme';
+import { useProfile } from './useProfile';
+
+export function Portrait(): ReactElement {
+  const styles = useStyles();
+  const { displayName, homeName } = useUser();
+  const [{ photoUrl }, save] = useProfile();
+  const pickPhoto = usePickPhoto();
+  const choose = useChoose();
+
+  async function change(): Promise<void> {
+    const choices = [
+      { value: 'pick', label: 'Change photo' },
+      { value: 'remove', label: 'Remove photo', danger: true },
+    ];
+    const wanted = photoUrl ? await choose({ title: 'Profile photo', choices }) : 'pick';
+    if (wanted === 'remove') await save({ photoUrl: null });
+    const picked = wanted === 'pick' && (await pickPhoto());
+    if (picked) await save({ photoUrl: picked });
+  }
+
+  return (
+    <Row gap="lg">
+      <Touchable label={`${displayName}: ${photoUrl ? 'change' : 'add'} photo`} onPress={change}>
+        <PhotoAvatar name={displayName} photoUrl={photoUrl} size={70} />
+        <View style={styles.badge}>
+          <Icon name="camera" size={14} tone="white" />
+        </View>
+      </Touchable>
+      <Stack grow gap="none">
+        <Text variant="heading">{displayName}</Text>
+        {homeName ? <Text tone="muted">{homeName}</Text> : null}
+      </Stack>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  badge: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+    borderWidth: 2,
+    borderColor: colors.page,
+    backgroundColor: fills.blue,
+  },
+}));
