@@ -63,12 +63,21 @@ export class ListingSaver {
     this.latest = opened;
   }
 
-  async save(fields: ListingFields): Promise<Listing> {
+  /** Throws `InvalidField` for a field that the server refuses. */
+  save(fields: ListingFields): Promise<Listing> {
+    return this.send(fields).catch((error: unknown) => {
+      if (!(error instanceof ApiFailure) || !error.field) throw error;
+      throw new InvalidField(error.field, error.message.replace(`${error.field}: `, ''));
+    });
+  }
+
+  private async send(fields: ListingFields): Promise<Listing> {
     const { api, sync } = this.ports;
+    const changes = this.opened ? changesBetween(this.opened, fields) : fields;
     // The horse and the videos may so far be on this phone alone.
-    await sync.flush();
+    if (changes.horseId || changes.videoIds) await sync.flush();
     if (fields.status === 'active') await awaitPhotos(this.ports, fields.photoUrls);
-    if (this.opened) return this.edit(changesBetween(this.opened, fields));
+    if (this.opened) return this.edit(changes);
 
     const isRepeat = this.posted;
     this.posted = true;

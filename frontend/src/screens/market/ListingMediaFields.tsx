@@ -64,7 +64,12 @@ export function PhotosField({ control }: MediaFieldProps): ReactElement {
 
 export function VideosField({ control }: MediaFieldProps): ReactElement {
   const { records } = useRider();
-  const { field, fieldState } = useController({ control, name: 'videoIds' });
+  const { field, fieldState } = useController({
+    control,
+    name: 'videoIds',
+    // A video meets the need that the photos' field asked about.
+    rules: { deps: 'photoUrls' },
+  });
   const horseId = useWatch({ control, name: 'horseId' });
   const videos = useRecords('video');
   const [picking, setPicking] = useState(false);
@@ -91,7 +96,7 @@ export function VideosField({ control }: MediaFieldProps): ReactElement {
       hint={
         offered.length + chosen.length === 0
           ? 'Videos that you add to your log can be shown here.'
-          : 'Buyers get a copy without its location, date or your notes.'
+          : 'Buyers get a copy without its location or your notes.'
       }
       error={fieldState.error?.message}
     >

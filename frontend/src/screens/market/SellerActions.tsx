@@ -1,7 +1,8 @@
 import type { Listing, ListingStatus } from '@barrel/domain/market/listings';
+import { InvalidField } from '@barrel/domain/values/invalid';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Button, Row, useConfirm } from '@/components';
+import { Button, Row, useConfirm, useTell } from '@/components';
 import { useRider } from '@/context/SessionContext';
 import { ListingSaver } from '@/core/market/save-listing';
 import { useNav } from '@/navigation';
@@ -12,10 +13,14 @@ export function SellerActions({ listing }: { listing: Listing }): ReactElement {
   const rider = useRider();
   const queries = useQueryClient();
   const confirm = useConfirm();
+  const tell = useTell();
 
   async function moveTo(status: ListingStatus): Promise<void> {
     try {
       await new ListingSaver(rider, listing.id, listing).save({ ...listing, status });
+    } catch (error) {
+      if (!(error instanceof InvalidField)) throw error;
+      void tell('Edit the listing first', `${error.reason}.`);
     } finally {
       await queries.invalidateQueries({ queryKey: [LISTINGS] });
     }
