@@ -80,7 +80,10 @@ test('a season that starts in October, where a sale is income and not earnings',
 
   await device.open(`horses/${horseId}`);
   await expectFigures(page, { '2026–27 season': '$200.00', Lifetime: '$300.00' });
-  await device.open('money');
+  await device.open('home');
+  await expectFigures(page, { Earnings: '$200.00', Expenses: '$50.00' });
+  await expect(button(page, /^Season net/)).toContainText('$8,150.00');
+  await button(page, /^Season net/).click();
   await expectFigures(page, { Income: '$8,200.00' });
   await pick(page, /^Season/, '2025–26');
   await expectFigures(page, { Income: '$100.00' });

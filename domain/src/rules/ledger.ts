@@ -6,7 +6,7 @@ import { sumCents, toCents, toDollars } from '../values/money';
 export type LedgerSource = (typeof LEDGER_SOURCES)[number];
 type Transaction = RecordOf<'transaction'>;
 type Line = Pick<Transaction, 'kind' | 'category' | 'date' | 'note'> &
-  Partial<Pick<Transaction, 'horseId' | 'rigId' | 'runId'>> & { cents: number };
+  Partial<Pick<Transaction, 'horseId' | 'rigId'>> & { cents: number };
 
 export function isLedgerSource(kind: KindName): kind is LedgerSource {
   return (LEDGER_SOURCES as readonly string[]).includes(kind);
@@ -20,34 +20,35 @@ export function runEarningsCents(run: FieldsOf<'run'>): number {
   return toCents(run.winnings) + sumCents(run.sidePots.map((pot) => pot.winnings));
 }
 
-function cost(record: { cost: number | null; addToMoney: boolean }): Pick<Line, 'kind' | 'cents'> {
-  return { kind: 'expense', cents: record.addToMoney ? toCents(record.cost ?? 0) : 0 };
+function costCents({ cost, addToMoney }: { cost: number | null; addToMoney: boolean }): number {
+  return addToMoney ? toCents(cost ?? 0) : 0;
 }
 
+// Written out in full: these run for every record at once, and spreading objects is slow.
 const LINES: { [K in LedgerSource]: (record: RecordOf<K>) => Line[] } = {
-  run: (run) => {
-    const shared = { date: run.date, horseId: run.horseId, runId: run.id };
-    return [
-      {
-        ...shared,
-        kind: 'expense',
-        category: 'entry',
-        cents: runFeeCents(run),
-        note: 'Entry fees',
-      },
-      {
-        ...shared,
-        kind: 'income',
-        category: 'winnings',
-        cents: runEarningsCents(run),
-        note: 'Winnings',
-      },
-    ];
-  },
+  run: (run) => [
+    {
+      kind: 'expense',
+      category: 'entry',
+      cents: runFeeCents(run),
+      date: run.date,
+      horseId: run.horseId,
+      note: 'Entry fees',
+    },
+    {
+      kind: 'income',
+      category: 'winnings',
+      cents: runEarningsCents(run),
+      date: run.date,
+      horseId: run.horseId,
+      note: 'Winnings',
+    },
+  ],
   healthRecord: (care) => [
     {
-      ...cost(care),
+      kind: 'expense',
       category: 'vet',
+      cents: costCents(care),
       date: care.date,
       horseId: care.horseId,
       note: care.product ? `${care.product} (${care.type})` : care.type,
@@ -55,15 +56,23 @@ const LINES: { [K in LedgerSource]: (record: RecordOf<K>) => Line[] } = {
   ],
   nutritionEntry: (feed) => [
     {
-      ...cost(feed),
+      kind: 'expense',
       category: 'feed',
+      cents: costCents(feed),
       date: feed.startDate,
       horseId: feed.horseId,
       note: feed.feed,
     },
   ],
   maintenanceLog: (log) => [
-    { ...cost(log), category: 'maintenance', date: log.date, rigId: log.rigId, note: log.type },
+    {
+      kind: 'expense',
+      category: 'maintenance',
+      cents: costCents(log),
+      date: log.date,
+      rigId: log.rigId,
+      note: log.type,
+    },
   ],
 };
 
@@ -89,7 +98,7 @@ export function linkedTransactions<K extends LedgerSource>(
       date: line.date,
       horseId: line.horseId ?? null,
       rigId: line.rigId ?? null,
-      runId: line.runId ?? null,
+      runId: kind === 'run' ? record.id : null,
       note: line.note,
       source: { kind, id: record.id },
     }));

@@ -2,7 +2,7 @@ import type { RecordOf } from '@barrel/domain/records/registry';
 import { earningsByHorse } from '@barrel/domain/rules/earnings';
 import { formatCentsShort } from '@barrel/domain/values/money';
 import { counted } from '@barrel/domain/values/words';
-import { useMemo, type ReactElement } from 'react';
+import { Fragment, useMemo, type ReactElement } from 'react';
 import {
   CollapsedBar,
   EmptyState,
@@ -34,7 +34,6 @@ export function HorsesScreen(): ReactElement {
 
   const card = (horse: RecordOf<'horse'>): ReactElement => (
     <RecordRow
-      key={horse.id}
       title={horse.name}
       subtitle={describeHorse(horse, today)}
       leading={<PhotoAvatar square size={56} name={horse.name} photoUrl={horse.photoUrl} />}
@@ -74,7 +73,9 @@ export function HorsesScreen(): ReactElement {
       }
       bottom={
         <CollapsedBar title="Archived" count={archived.length}>
-          {archived.map(card)}
+          {archived.map((horse) => (
+            <Fragment key={horse.id}>{card(horse)}</Fragment>
+          ))}
         </CollapsedBar>
       }
     />

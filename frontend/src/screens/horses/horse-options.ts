@@ -5,8 +5,10 @@ import type { Option } from '@/components';
 
 type Horse = RecordOf<'horse'>;
 
+const ALPHABET = new Intl.Collator('en', { numeric: true });
+
 export function byName<T extends { name: string }>(named: readonly T[]): T[] {
-  return [...named].sort((a, b) => a.name.localeCompare(b.name));
+  return [...named].sort((a, b) => ALPHABET.compare(a.name, b.name));
 }
 
 /** The horses in work, by name. `keepId` stays on offer even when it is archived. */

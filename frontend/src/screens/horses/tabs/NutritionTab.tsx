@@ -1,7 +1,7 @@
 import type { RecordOf } from '@barrel/domain/records/registry';
 import { formatDay } from '@barrel/domain/values/day';
 import { dotted } from '@barrel/domain/values/words';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { Badge, CollapsedBar, EmptyState, List, RecordRow, SectionLabel } from '@/components';
 import { useToday } from '@/hooks/useToday';
 import { formatCost } from '../../money/CostFields';
@@ -27,7 +27,6 @@ export function NutritionTab({ horse }: HorseTabProps): ReactElement {
 
   const row = (record: Feed): ReactElement => (
     <RecordRow
-      key={record.id}
       icon={record.supplement ? 'flask-outline' : 'leaf-outline'}
       tone={record.supplement ? 'violet' : 'green'}
       title={record.feed}
@@ -56,7 +55,9 @@ export function NutritionTab({ horse }: HorseTabProps): ReactElement {
         }
         bottom={
           <CollapsedBar title="Ended" count={ended.length}>
-            {ended.map(row)}
+            {ended.map((record) => (
+              <Fragment key={record.id}>{row(record)}</Fragment>
+            ))}
           </CollapsedBar>
         }
       />
