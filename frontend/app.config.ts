@@ -38,6 +38,8 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLUE },
+    // Without it, Android 12 and later may deliver a reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
@@ -64,7 +66,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: locationAlwaysPermission,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        // A foreground service that the rider starts needs only the "while using" permission.
+        isAndroidBackgroundLocationEnabled: false,
         isAndroidForegroundServiceEnabled: true,
       },
     ],

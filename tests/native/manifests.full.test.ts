@@ -110,9 +110,10 @@ describe('the generated native projects', () => {
     await expect(icon).resolves.toContain('PNG');
   });
 
-  it('let Android count trips, and ask for nothing of the photo library', () => {
+  it('let Android count trips and remind on time, and ask for no more', () => {
     expect(usual.permissions).toContain('FOREGROUND_SERVICE_LOCATION');
-    expect(usual.permissions).toContain('ACCESS_BACKGROUND_LOCATION');
+    expect(usual.permissions).toContain('SCHEDULE_EXACT_ALARM');
+    expect(usual.permissions).not.toContain('ACCESS_BACKGROUND_LOCATION');
     expect(usual.permissions).not.toContain('READ_MEDIA_VIDEO');
   });
 
