@@ -1,12 +1,14 @@
 import { formatDay } from '@barrel/domain/values/day';
 import type { ReactElement } from 'react';
-import { TabHeader } from '@/components';
+import { TabHeader, Touchable } from '@/components';
 import { PhotoAvatar } from '@/components/photos';
 import { useRecord, useUser } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
+import { useNav } from '@/navigation';
 import { SyncButton } from '@/screens/sync/SyncButton';
 
 export function HomeHeader(): ReactElement {
+  const nav = useNav();
   const { id, displayName } = useUser();
   const profile = useRecord('profile', id);
   const [firstName] = displayName.split(/\s+/);
@@ -14,7 +16,11 @@ export function HomeHeader(): ReactElement {
     <TabHeader
       kicker={formatDay(useToday(), 'EEEE, MMM d')}
       title={`Hi, ${firstName}`}
-      leading={<PhotoAvatar photoUrl={profile?.photoUrl} name={displayName} size={54} />}
+      leading={
+        <Touchable label={`Profile: ${displayName}`} onPress={() => nav.navigate('Profile')}>
+          <PhotoAvatar photoUrl={profile?.photoUrl} name={displayName} size={54} />
+        </Touchable>
+      }
       actions={<SyncButton />}
     />
   );
