@@ -2,21 +2,15 @@ import type { RecordOf } from '@barrel/domain/records/registry';
 import { filterLedger, ledgerCsv } from '@barrel/domain/rules/ledger-book';
 import { seasonRange, type Season } from '@barrel/domain/rules/season';
 import { formatDay, type DayRange } from '@barrel/domain/values/day';
-import { day } from '@barrel/domain/values/fields';
 import { counted } from '@barrel/domain/values/words';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { Banner, Button, Chips, Segmented, Sheet, Text } from '@/components';
 import { useRider } from '@/context/SessionContext';
 import { DayField, useAppForm, useSubmit } from '@/forms';
-import { filled } from '@/forms/filled';
+import { dayRangeForm } from '@/forms/day-range';
 import { useCurrentSeason, useSeasonOptions } from '@/hooks/useSeasons';
 import { shareCsv } from '@/platform/share-file';
-
-const schema = z
-  .object({ from: filled(day), to: filled(day) })
-  .refine(({ from, to }) => !(to < from), { path: ['to'], error: 'The end is before the start' });
 
 const SPANS = [
   { value: 'season', label: 'Season' },
@@ -38,9 +32,9 @@ export function ExportSheet({ ledger, season, onClose }: ExportSheetProps): Reac
   const { startMonth } = useCurrentSeason();
   const choices = { season: useSeasonOptions(ledger), year: useSeasonOptions(ledger, 1) };
   const [span, setSpan] = useState<Span>('season');
-  const form = useAppForm(schema, seasonRange(season, startMonth));
+  const form = useAppForm(dayRangeForm, seasonRange(season, startMonth));
   const { control } = form;
-  const range = schema.safeParse(useWatch({ control })).data;
+  const range = dayRangeForm.safeParse(useWatch({ control })).data;
   const firstYear = Number(range?.from.slice(0, 4) ?? season);
 
   const { submit, saving, problem } = useSubmit(form, async (chosen: DayRange) => {

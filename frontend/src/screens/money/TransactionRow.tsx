@@ -31,6 +31,7 @@ export function TransactionRow({ transaction, onEdit }: TransactionRowProps): Re
   function open(): void {
     if (!source) onEdit();
     else if (source.kind === 'run') nav.navigate('Run', { runId: source.id });
+    else if (rigId) nav.navigate('Rig', { rigId });
     else if (horseId) {
       const tab = source.kind === 'healthRecord' ? 'health' : 'nutrition';
       nav.navigate('Horse', { horseId, tab });
