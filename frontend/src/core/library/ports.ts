@@ -1,0 +1,15 @@
+import type { FileStore, PickedFile } from '../uploads';
+
+export interface LibraryFiles extends FileStore {
+  /** Renames a file, replacing any file at `to`. */
+  move: (from: string, to: string) => Promise<void>;
+  /** Writes the parts end to end. A crash may leave any part of the result. */
+  join: (parts: string[], to: string) => Promise<void>;
+}
+
+export interface IntakePorts {
+  /** The bytes of `[start, end)` of a file that is not yet ours. */
+  readPicked: (file: PickedFile, start: number, end: number) => Promise<Uint8Array>;
+  /** A JPEG of the frame at that time. Rejects if this device cannot decode the video. */
+  makePoster: (videoUri: string, atSec: number) => Promise<PickedFile>;
+}
