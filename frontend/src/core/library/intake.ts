@@ -3,17 +3,17 @@ import { filingOfRun, suggestFiling, type Filing } from '@barrel/domain/video/fi
 import { probeVideo, type VideoFacts } from '@barrel/domain/video/probe';
 import { dequal } from 'dequal/lite';
 import pLimit from 'p-limit';
+import type { PickSource } from '../handover/picks';
 import type { RiderBase } from '../session/rider';
 import { checkSize, type PickedFile, type UploadService } from '../uploads';
 import type { IntakePorts } from './ports';
 
-const INTENT_KEY = 'library/intent';
 /** Far enough in for the horse to have left the alley. */
 const POSTER_AT = 0.3;
 
 /** What the rider set out to do. A `date` means that a run is being typed, so nothing is suggested. */
 export interface Intent {
-  source: 'camera' | 'library';
+  source: PickSource;
   links: Partial<Filing>;
 }
 
@@ -31,22 +31,12 @@ export class Intake {
   private readonly postersUnderWay = new Map<string, Promise<void>>();
 
   constructor(
-    private readonly base: Pick<RiderBase, 'records' | 'storage'>,
+    private readonly base: Pick<RiderBase, 'records'>,
     private readonly uploads: UploadService,
     private readonly ports: IntakePorts,
   ) {
     // A short video can be uploaded, and its file let go, before its poster is made.
     uploads.queue.onReady(({ id }) => this.postersUnderWay.get(id));
-  }
-
-  /** Android may kill the app behind the camera. A full disk here must not stop her filming. */
-  async remember(intent: Intent): Promise<void> {
-    await this.base.storage.write([[INTENT_KEY, JSON.stringify(intent)]]).catch(() => {});
-  }
-
-  async remembered(): Promise<Intent> {
-    const saved = await this.base.storage.get(INTENT_KEY);
-    return saved ? (JSON.parse(saved) as Intent) : { source: 'camera', links: {} };
   }
 
   /** Never rejects: a bad file is refused in words, and left where it was. */
@@ -60,10 +50,7 @@ export class Intake {
 
   private async add(file: PickedFile, intent: Intent): Promise<Outcome> {
     checkSize('video', file.size);
-    const source = {
-      size: file.size,
-      read: (start: number, end: number) => this.ports.readPicked(file, start, end),
-    };
+    const source = this.ports.bytesOf(file);
     const facts = await probeVideo(source);
     if (!facts) throw new Error('This file is not a video, or it is damaged.');
     const twin = await this.uploads.findDuplicate(source);

@@ -1,3 +1,4 @@
+import type { ByteSource } from '@barrel/domain/video/byte-source';
 import type { FileStore, PickedFile } from '../uploads';
 
 export interface LibraryFiles extends FileStore {
@@ -8,8 +9,7 @@ export interface LibraryFiles extends FileStore {
 }
 
 export interface IntakePorts {
-  /** The bytes of `[start, end)` of a file that is not yet ours. */
-  readPicked: (file: PickedFile, start: number, end: number) => Promise<Uint8Array>;
+  bytesOf: (file: PickedFile) => ByteSource;
   /** A JPEG of the frame at that time. Rejects if this device cannot decode the video. */
   makePoster: (videoUri: string, atSec: number) => Promise<PickedFile>;
 }

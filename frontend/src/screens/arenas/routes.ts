@@ -1,5 +1,19 @@
 import type { Routes } from '@/navigation';
+import { ArenaScreen } from './ArenaScreen';
+import { ArenasScreen } from './ArenasScreen';
 
-export type ArenasParams = Record<never, never>;
+export type ArenasParams = {
+  Arenas: undefined;
+  Arena: { arenaId: string };
+};
 
-export const arenasRoutes: Routes<ArenasParams> = {};
+export const arenasRoutes: Routes<ArenasParams> = {
+  Arenas: {
+    component: ArenasScreen,
+    title: 'Arenas',
+    path: 'arenas',
+    kind: 'push',
+    link: { label: 'Arenas', icon: 'location-outline', order: 2 },
+  },
+  Arena: { component: ArenaScreen, title: 'Arena', path: 'arenas/:arenaId', kind: 'push' },
+};
