@@ -73,7 +73,7 @@ export async function openPhone(
   const storage = memoryStore();
   const direct = httpTransport(account.url, { proxy: false });
   let life = { over: false };
-  let inFlight = 0;
+  const inFlight = new Set<ApiRequest>();
 
   const real: Transport = (request) => clock.during(direct(request));
   const overLink: Transport = async (request) => {
@@ -88,12 +88,14 @@ export async function openPhone(
     if (!isUploadRequest(request)) return phone.signal ? real(request) : Promise.reject();
     phone.asked.push(request);
     if (!phone.signal) throw new Error('no signal');
-    phone.mostChunksAtOnce = Math.max(phone.mostChunksAtOnce, (inFlight += +isChunk(request)));
-    return phone.meddle(request, overLink).finally(() => (inFlight -= +isChunk(request)));
+    if (isChunk(request)) inFlight.add(request);
+    phone.mostChunksAtOnce = Math.max(phone.mostChunksAtOnce, inFlight.size);
+    return phone.meddle(request, overLink).finally(() => inFlight.delete(request));
   };
 
   function launch() {
     const own = (life = { over: false });
+    inFlight.clear();
     const diskOf = (id: string) => disks.get(id) ?? disks.set(id, memoryFiles()).get(id)!;
     const vault = {
       read: async (id: string) =>
