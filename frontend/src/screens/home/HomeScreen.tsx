@@ -8,6 +8,7 @@ import { LogRunButton } from '@/screens/runs/LogRunButton';
 import { SyncBanners } from '@/screens/sync/SyncBanners';
 import { TripBanner } from '@/screens/travel/TripBanner';
 import { UploadsLine } from '@/screens/uploads/UploadsLine';
+import { RecordVideoButton } from '@/screens/videos/RecordVideoButton';
 import { HomeHeader } from './HomeHeader';
 import { SectionLinks } from './SectionLinks';
 
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
             <SeasonSummary />
             <Columns>
               <LogRunButton />
+              <RecordVideoButton />
             </Columns>
           </>
         }
