@@ -4,7 +4,7 @@ import { UploadQueue } from '@/core/uploads/queue';
 import type { Upload } from '@/core/uploads/upload';
 import { inspect } from './inputs';
 import { nodePorts, nodeTransport } from './ports';
-import { signIn, type Account } from './sign-in';
+import { signIn, warmUp, type Account } from './sign-in';
 import { takeTicket, type Ticket } from './tickets';
 
 /** A file is `ready` as the video `id`, or `problem` says why not. */
@@ -69,9 +69,12 @@ export async function sendFiles(
     } else report(problem ? { file, problem } : { file, id });
   };
 
+  const ended = new AbortController();
   try {
     while (open.size > 0) {
-      token = await signIn(transport, account, onWaitingToSignIn);
+      const signingIn = signIn(transport, account, onWaitingToSignIn);
+      warmUp(transport, ended.signal);
+      token = await signingIn;
       await new Promise<void>((resolve) => {
         const stop = queue.state.subscribe(({ uploads }) => {
           uploads.forEach(settle);
@@ -88,6 +91,7 @@ export async function sendFiles(
       });
     }
   } finally {
+    ended.abort();
     await queue.stop();
     await Promise.all(spent.map((ticket) => ticket.tearUp()));
   }

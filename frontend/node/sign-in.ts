@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Api, type Transport } from '@/api/client';
 import type { ApiFailure } from '@/api/failure';
 import { backoffMs } from '@/core/backoff';
+import { MAX_LANES } from '@/core/uploads/pace';
 import { MAX_SERVER_ERRORS } from '@/core/uploads/runner';
 
 export interface Account {
@@ -13,6 +14,12 @@ export interface Account {
 
 const PATIENCE_MS = { first: 4000, longest: 30_000 };
 const OFFLINE_WAIT_MS = 500;
+
+/** Opens the chunks' connections while the rider signs in, which saves their handshakes later. */
+export function warmUp(transport: Transport, signal: AbortSignal): void {
+  const request = { method: 'GET', path: '/health', signal, timeoutMs: PATIENCE_MS.first } as const;
+  for (let lane = 0; lane < MAX_LANES; lane++) transport(request).catch(() => {});
+}
 
 /** Gives a token. Waits out a lost signal however long it lasts, calling `onWaiting` at each try. */
 export async function signIn(

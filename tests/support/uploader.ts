@@ -67,11 +67,12 @@ function mortal<T extends object>(target: T, life: { over: boolean }): T {
 export async function openPhone(
   account: { url: string; email: string; password: string },
   clock: VirtualClock = virtualClock(),
+  wrap = (transport: Transport) => transport,
 ) {
   const disks = new Map<string, MemoryFiles>();
   const tokens = new Map<string, string>();
   const storage = memoryStore();
-  const direct = httpTransport(account.url, { proxy: false });
+  const direct = wrap(httpTransport(account.url, { proxy: false }));
   let life = { over: false };
   const inFlight = new Set<ApiRequest>();
 
