@@ -8,7 +8,7 @@ import { useProfile } from './useProfile';
 
 export function Portrait(): ReactElement {
   const styles = useStyles();
-  const { displayName, homeName } = useUser();
+  const { displayName } = useUser();
   const [{ photoUrl }, save] = useProfile();
   const pickPhoto = usePickPhoto();
   const choose = useChoose();
@@ -25,18 +25,22 @@ export function Portrait(): ReactElement {
   }
 
   return (
-    <Row gap="lg">
-      <Touchable label={`${displayName}: ${photoUrl ? 'change' : 'add'} photo`} onPress={change}>
-        <PhotoAvatar name={displayName} photoUrl={photoUrl} size={70} />
-        <View style={styles.badge}>
-          <Icon name="camera" size={14} tone="white" />
+    <Touchable onPress={change}>
+      <Row gap="lg">
+        <View>
+          <PhotoAvatar name={displayName} photoUrl={photoUrl} size={70} />
+          <View style={styles.badge}>
+            <Icon name="camera" size={14} tone="white" />
+          </View>
         </View>
-      </Touchable>
-      <Stack grow gap="none">
-        <Text variant="heading">{displayName}</Text>
-        {homeName ? <Text tone="muted">{homeName}</Text> : null}
-      </Stack>
-    </Row>
+        <Stack grow gap="none">
+          <Text variant="heading">{displayName}</Text>
+          <Text variant="smallStrong" tone="blue">
+            {photoUrl ? 'Change photo' : 'Add photo'}
+          </Text>
+        </Stack>
+      </Row>
+    </Touchable>
   );
 }
 
