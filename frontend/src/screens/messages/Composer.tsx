@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '@barrel/domain/market/messages';
 import { useState, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { IconButton, Row, Text } from '@/components';
 import { useKeepTyped } from '@/hooks/useKeepTyped';
 import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from '@/theme';
@@ -39,7 +39,8 @@ export function Composer({ onSend }: { onSend: (text: string) => Promise<void> }
           value={text}
           onChangeText={setText}
           onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
-          style={[styles.input, { height: text === '' ? TOUCH_TARGET : contentHeight }]}
+          // A phone's box grows by itself. A browser's has to be told.
+          style={[styles.input, Platform.OS === 'web' && { height: text ? contentHeight : 0 }]}
         />
         <IconButton
           round
