@@ -1,3 +1,4 @@
+import { makeVideo } from '../support/media';
 import { expect, expectAccessible, shot, test } from './support';
 import { button, expectFigures, fill, radio, save, shownText } from './support/money';
 
@@ -110,4 +111,42 @@ test('a run needs only a horse and a date, and "No time" empties the time', asyn
   await expect(shownText(page, 'No time')).toBeVisible();
   await expect.poll(() => rider.list('/runs')).toMatchObject([{ timeSec: null, penalty: true }]);
   expect(await rider.list('/transactions')).toEqual([]);
+});
+
+test('a video attached before the run is saved takes the run’s horse, arena and date', async ({
+  page,
+  device,
+  rider,
+}) => {
+  await device.goOffline();
+  await button(page, 'Add video').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose from library').click();
+  const buffer = Buffer.from(makeVideo());
+  await (await chooser).setFiles({ name: 'run.mp4', mimeType: 'video/mp4', buffer });
+  await expect(button(page, /^Play Dusty/)).toBeVisible();
+  await shot(page, 'run-form-video');
+  await button(page, /^Arena:/).click();
+  await button(page, 'New arena').click();
+  await fill(page, { Name: 'Lone Star' });
+  await page.getByRole('dialog').getByRole('button', { name: /^Save/ }).click();
+  await expect(button(page, 'Arena: Lone Star')).toBeVisible();
+  await fill(page, { Date: '2026-05-05', Time: '15.2' });
+  await shot(page, 'run-form-top');
+  await save(page);
+  await page.getByRole('tab', { name: 'Videos' }).click();
+  await expect(button(page, /^Details of Dusty/)).toContainText('15.200');
+  await shot(page, 'horse-videos');
+  await page.getByRole('tab', { name: 'Runs' }).click();
+  await button(page, /15\.200/).click();
+  await expect(button(page, /^Play Dusty/)).toBeVisible();
+  await shot(page, 'runs-video');
+
+  await device.goOnline();
+  await expect.poll(() => rider.list('/videos')).toMatchObject([{ status: 'ready' }]);
+  const [{ id: runId, horseId, arenaId }] = await rider.list('/runs');
+  expect(arenaId).not.toBeNull();
+  expect(await rider.list('/videos')).toMatchObject([
+    { runId, horseId, arenaId, date: '2026-05-05' },
+  ]);
 });

@@ -14,10 +14,12 @@ import { NutritionTab } from './tabs/NutritionTab';
 import { OverviewTab } from './tabs/OverviewTab';
 import { RunsTab } from './tabs/RunsTab';
 import type { HorseTabProps } from './tabs/tab-props';
+import { VideosTab } from './tabs/VideosTab';
 
 const TABS: { value: HorseTab; label: string; Body: ComponentType<HorseTabProps> }[] = [
   { value: 'overview', label: 'Overview', Body: OverviewTab },
   { value: 'runs', label: 'Runs', Body: RunsTab },
+  { value: 'videos', label: 'Videos', Body: VideosTab },
   { value: 'health', label: 'Health', Body: HealthTab },
   { value: 'nutrition', label: 'Nutrition', Body: NutritionTab },
   { value: 'divisions', label: 'Divisions', Body: DivisionsTab },

@@ -5,17 +5,19 @@ import { useState, type ReactElement } from 'react';
 import { Columns } from '@/components';
 import { useRider } from '@/context/SessionContext';
 import type { RecordStore } from '@/core/records';
-import { DayField, FormPage, TextField, useAppForm } from '@/forms';
+import { DayField, Field, FormPage, TextField, useAppForm } from '@/forms';
 import { useOpenedRecord } from '@/hooks/useOpenedRecord';
 import { useNewId } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useParams } from '@/navigation';
+import { ArenaField } from '../arenas/ArenaField';
 import { EventFields } from '../events/EventFields';
 import { HorseField } from '../horses/HorseField';
 import { RecordMissing } from '../horses/RecordMissing';
 import { ResultFields } from './ResultFields';
 import type { RunPrefill } from './routes';
 import { runAsTyped, runSchema, type SavedRun } from './run-form';
+import { NewRunVideos, RunVideos } from './RunVideos';
 import { SidePotFields } from './SidePotFields';
 
 /** A new run starts from its video, with the rider's only horse and the split she last ran. */
@@ -41,7 +43,7 @@ function RunForm({ run, prefill }: { run?: RecordOf<'run'>; prefill: RunPrefill 
   const [defaults] = useState(() => runAsTyped(run ?? newRun(records, prefill, today)));
   const form = useAppForm(runSchema, defaults);
   const { control } = form;
-  const [attachedIds] = useState(prefill.videoId ? [prefill.videoId] : []);
+  const [attachedIds, setAttachedIds] = useState(prefill.videoId ? [prefill.videoId] : []);
 
   async function save(values: SavedRun): Promise<void> {
     await records.saveForm('run', runId, run, values);
@@ -53,7 +55,10 @@ function RunForm({ run, prefill }: { run?: RecordOf<'run'>; prefill: RunPrefill 
     <FormPage title={run ? 'Edit run' : 'Log a run'} form={form} onSave={save}>
       <HorseField control={control} name="horseId" label="Horse" />
       <EventFields form={form} />
-      <DayField control={control} name="date" label="Date" />
+      <Columns>
+        <DayField control={control} name="date" label="Date" />
+        <ArenaField control={control} name="arenaId" label="Arena" />
+      </Columns>
       <ResultFields form={form} />
       <Columns>
         <TextField control={control} name="fee" label="Entry fee" kind="money" />
@@ -61,6 +66,17 @@ function RunForm({ run, prefill }: { run?: RecordOf<'run'>; prefill: RunPrefill 
       </Columns>
       <SidePotFields control={control} />
       <TextField control={control} name="notes" label="Notes" kind="multiline" />
+      <Field label="Videos">
+        {run ? (
+          <RunVideos runId={runId} />
+        ) : (
+          <NewRunVideos
+            control={control}
+            videoIds={attachedIds}
+            onAdded={(added) => setAttachedIds((ids) => [...ids, ...added])}
+          />
+        )}
+      </Field>
     </FormPage>
   );
 }

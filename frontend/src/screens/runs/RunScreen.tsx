@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { BackHeader, Button, IconButton, Page, useConfirm } from '@/components';
+import { BackHeader, Button, IconButton, Page, SectionLabel, useConfirm } from '@/components';
 import { useRider } from '@/context/SessionContext';
 import { useRecord } from '@/hooks/useRecords';
 import { useNav, useParams } from '@/navigation';
 import { RecordMissing } from '../horses/RecordMissing';
 import { RunCard } from './RunCard';
+import { RunVideos } from './RunVideos';
 
 export function RunScreen(): ReactElement {
   const nav = useNav();
@@ -41,6 +42,8 @@ export function RunScreen(): ReactElement {
       }
     >
       <RunCard run={run} open />
+      <SectionLabel title="Videos" />
+      <RunVideos runId={runId} />
       <Button variant="dangerTinted" icon="trash-outline" label="Delete run" onPress={remove} />
     </Page>
   );

@@ -11,6 +11,7 @@ import {
   Text,
 } from '@/components';
 import { PhotoAvatar } from '@/components/photos';
+import { AddVideoButton } from '@/components/videos';
 import { useRider } from '@/context/SessionContext';
 import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
@@ -69,6 +70,7 @@ export function OverviewTab({ horse }: HorseTabProps): ReactElement {
           label="Log run"
           onPress={() => nav.navigate('RunForm', { horseId: horse.id })}
         />
+        <AddVideoButton tile links={{ horseId: horse.id }} />
         <ActionTile
           tone="neutral"
           icon={horse.shareToken ? 'link' : 'share-outline'}

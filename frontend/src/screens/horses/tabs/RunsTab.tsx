@@ -4,6 +4,7 @@ import { Button, Columns, EmptyState, List, SectionLabel } from '@/components';
 import { useRider } from '@/context/SessionContext';
 import { useNav } from '@/navigation';
 import { RunCard } from '../../runs/RunCard';
+import { RunVideos } from '../../runs/RunVideos';
 import { useOfHorse } from '../useOfHorse';
 import type { HorseTabProps } from './tab-props';
 
@@ -25,6 +26,7 @@ export function RunsTab({ horse }: HorseTabProps): ReactElement {
           open={run.id === openId}
           onToggle={() => setOpenId(run.id === openId ? undefined : run.id)}
         >
+          <RunVideos runId={run.id} />
           <Columns>
             <Button
               variant="secondary"
@@ -32,7 +34,7 @@ export function RunsTab({ horse }: HorseTabProps): ReactElement {
               onPress={() => nav.navigate('RunForm', { runId: run.id })}
             />
             <Button
-              variant="tinted"
+              variant="secondary"
               label="Open run"
               onPress={() => nav.navigate('Run', { runId: run.id })}
             />
