@@ -24,6 +24,9 @@ test('acceptance 4: an event makes five items, and importing again adds none', a
   await button(page, /Spring Jackpot/).click();
   await expect(shown(page, /Mar 5, 5:00 PM Central\s+4:00 PM your time/)).toBeVisible();
   await expectAccessible(page);
+  await button(page, /Test Arena/).click();
+  await expect(page).toHaveURL(new RegExp(`arenas/${event.arenaId}`));
+  await button(page, 'Back').click();
 
   await button(page, 'Add to calendar').click();
   await expect(shown(page, '5 items added.')).toBeVisible();

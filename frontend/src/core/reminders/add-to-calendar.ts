@@ -3,12 +3,19 @@ import type { RecordOf } from '@barrel/domain/records/registry';
 import type { CatalogEvent } from '@barrel/domain/rules/event-catalog';
 import type { RiderBase } from '../session/rider';
 
+export async function keepArena(
+  { records }: Pick<RiderBase, 'records'>,
+  arena: RecordOf<'arena'>,
+): Promise<void> {
+  if (!records.get('arena', arena.id)) await records.remember('arena', arena);
+}
+
 /** Keeps an event and its arena on the phone at once, so that they are there if the signal goes. */
 export async function keepEvent(
   { records }: Pick<RiderBase, 'records'>,
   { arena, distanceMiles: _, ...event }: CatalogEvent,
 ): Promise<void> {
-  if (arena && !records.get('arena', arena.id)) await records.remember('arena', arena);
+  if (arena) await keepArena({ records }, arena);
   await records.remember('event', event);
 }
 

@@ -14,8 +14,9 @@ import {
   failureMessage,
 } from '@/components';
 import { DayField, FormPage, PickerField, SwitchField, TextField, useAppForm } from '@/forms';
-import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/useRecords';
 import { useNav, useParams } from '@/navigation';
+import { ArenaField } from '../arenas/ArenaField';
 import { eventAsTyped, eventSchema } from './event-form';
 import { useCatalogEvent } from './queries';
 import { ScheduleFields } from './ScheduleFields';
@@ -29,7 +30,6 @@ function EventForm({ event }: { event?: CatalogEvent }): ReactElement {
   const { control } = form;
   const [arenaId, isPublic] = useWatch({ control, name: ['arenaId', 'isPublic'] });
   const arena = useRecord('arena', arenaId);
-  const arenas = useRecords('arena').map((each) => ({ value: each.id, label: each.name }));
   const zones = [...new Set([defaults.timeZone ?? 'UTC', ...Object.keys(ZONE_NAMES)])];
 
   async function save(fields: FieldsOf<'event'>): Promise<void> {
@@ -54,7 +54,7 @@ function EventForm({ event }: { event?: CatalogEvent }): ReactElement {
     >
       <TextField control={control} name="name" label="Event name" kind="name" />
       <TextField control={control} name="association" label="Association" kind="code" />
-      <PickerField control={control} name="arenaId" label="Arena" options={arenas} />
+      <ArenaField control={control} name="arenaId" label="Arena" required />
       {arena?.lat === null && (
         <Banner
           tone="neutral"

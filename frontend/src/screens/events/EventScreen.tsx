@@ -19,6 +19,7 @@ import {
   failureMessage,
 } from '@/components';
 import { useRider } from '@/context/SessionContext';
+import { keepArena } from '@/core/reminders/add-to-calendar';
 import { useRecord } from '@/hooks/useRecords';
 import { useNav, useParams } from '@/navigation';
 import { ITEM_LOOKS } from '../calendar/item-types';
@@ -108,7 +109,17 @@ export function EventScreen(): ReactElement {
         subline={formatDays(event.startDate, event.endDate)}
       />
       <EventBadges event={event} />
-      {arena && <RecordRow icon="location-outline" title={arena.name} subtitle={arena.city} />}
+      {arena && (
+        <RecordRow
+          icon="location-outline"
+          title={arena.name}
+          subtitle={arena.city}
+          onPress={async () => {
+            await keepArena(rider, arena);
+            nav.navigate('Arena', { arenaId: arena.id });
+          }}
+        />
+      )}
       <EventDates event={event} />
     </Page>
   );
