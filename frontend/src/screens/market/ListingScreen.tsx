@@ -14,6 +14,7 @@ import {
   Text,
 } from '@/components';
 import { Photo } from '@/components/photos';
+import { VideoTile } from '@/components/videos';
 import { useRider } from '@/context/SessionContext';
 import { useNav, useParams } from '@/navigation';
 import { NotLoaded, StaleBanner } from './FetchStates';
@@ -30,10 +31,18 @@ function ListedVideo({ video, title }: { video: ListingVideo; title: string }): 
   const { playUrl, posterUrl, durationSec } = video;
   return (
     <RecordRow
-      icon="videocam-outline"
+      leading={
+        <VideoTile
+          posterUri={posterUrl && serverUrl + posterUrl}
+          durationSec={durationSec}
+          icon={playUrl ? 'play' : 'hourglass-outline'}
+        />
+      }
       title={title}
       subtitle={playUrl ? undefined : 'Being prepared. Check back soon.'}
-      label={`Play ${title}`}
+      onPress={
+        playUrl ? () => nav.navigate('Player', { url: serverUrl + playUrl, title }) : undefined
+      }
     />
   );
 }

@@ -16,6 +16,12 @@ export function SettingsScreen(): ReactElement {
       <UploadSettings />
       <SettingsGroup title="More">
         <SettingsRow
+          icon="phone-portrait-outline"
+          title="On this phone"
+          help="The videos kept here, and the room they take."
+          onPress={() => nav.navigate('Storage')}
+        />
+        <SettingsRow
           icon="calendar-outline"
           title="Calendar preferences"
           help="Default reminders, and what the calendar shows."
