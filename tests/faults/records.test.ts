@@ -18,7 +18,7 @@ async function expectNothingMoreSent() {
   phone.asked.length = 0;
   await phone.relaunch();
   await phone.clock.pass(60_000);
-  expect(phone.asked.filter(isChunk)).toEqual([]);
+  expect(phone.asked.some(isChunk)).toBe(false);
 }
 
 test.each([true, false])(

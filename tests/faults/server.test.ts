@@ -58,7 +58,7 @@ test('Retry-After holds back every upload, even through a wake', async () => {
   phone.meddle = (request, pass) => pass(request);
   phone.queue.wake();
   await phone.clock.pass(85_000);
-  expect(phone.delivered).toEqual([]);
+  expect(phone.delivered.length).toBe(0);
   await world.expectArrived(id, shortClip);
 });
 
