@@ -177,9 +177,9 @@ test('another device says where the upload is, and deleting it there asks here',
   await expect(card(page, '6.0 MB')).toContainText('This device may have the only copy');
   await shot(page, 'uploads-deleted');
   await button(page, 'Upload it after all').click();
-  await expect.poll(() => rider.list(`/videos`), { timeout: 60_000 }).toContainEqual(
-    expect.objectContaining({ sha256: sha256Of(video.buffer), trashed: false }),
-  );
+  await expect
+    .poll(() => rider.list(`/videos`), { timeout: 60_000 })
+    .toContainEqual(expect.objectContaining({ sha256: sha256Of(video.buffer), trashed: false }));
 });
 
 test('a refused video says why, and Retry finishes it', async ({ page, device, rider }) => {

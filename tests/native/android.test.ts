@@ -38,7 +38,7 @@ describe('on Android', () => {
   });
 
   it('files a recording under its links after the camera has killed the app', async () => {
-    const { phone, rider, expectReady } = await scene('android');
+    const { phone, rider, account, expectReady } = await scene('android', { withLibrary: true });
     const video = makeVideo();
     const horse = await rider.records.create('horse', { name: 'Dusty' });
     phone.onPicker = () => {
@@ -48,16 +48,11 @@ describe('on Android', () => {
     void rider.uploads.picks.pick('camera', { horseId: horse.id });
     await until(() => phone.app.dead);
 
-    const { uploads } = await phone.open();
-    const file = vi.fn(([picked], { links }) =>
-      uploads.addVideo(picked, { date: '2026-05-02', ...links }),
-    );
-    const stop = uploads.picks.recover(file);
-    await until(() => file.mock.settledResults[0]?.value);
-    stop();
-    const ready = await expectReady(file.mock.settledResults[0]!.value, video);
-    expect(ready.horseId).toBe(horse.id);
-    expect(file).toHaveBeenCalledOnce();
+    await phone.open();
+    await until(async () => (await account.list('/videos')).length > 0);
+    const videos = await account.list('/videos');
+    expect(videos).toMatchObject([{ horseId: horse.id }]);
+    await expectReady(videos[0].id, video);
   });
 
   it('notifies once of a video that fails for good, and keeps its file', async () => {

@@ -42,7 +42,11 @@ export async function loadApp(phone: Phone, app: AppProcess) {
   });
 
   // The rider's other services have native modules and tests of their own.
-  vi.doMock('@/runtime/library', () => ({ openLibrary: noService }));
+  vi.doMock('@/runtime/library', (original) =>
+    phone.options.withLibrary ? original() : { openLibrary: noService },
+  );
+  vi.doMock('@/platform/poster', () => ({ makePoster: () => Promise.reject(new Error('Codec')) }));
+  vi.doMock('@/platform/save-original', () => ({}));
   vi.doMock('@/runtime/reminders', () => ({ openReminders: noService }));
   vi.doMock('@/runtime/trips', () => ({ openTrips: noService }));
   vi.doMock('@/runtime/messages', () => ({ openMessages: noService }));

@@ -15,6 +15,12 @@ import { loadApp } from './load-app';
 /** How long either system lets an app that has left run on. */
 const GRACE_MS = 50;
 
+export interface PhoneOptions {
+  expoGo?: boolean;
+  /** Runs the video library too, which files recordings and keeps copies of them. */
+  withLibrary?: boolean;
+}
+
 /** A phone: all that outlives the app, and what the rider and the system can do to it. */
 export class Phone {
   readonly events = new EventEmitter().setMaxListeners(0);
@@ -49,7 +55,7 @@ export class Phone {
   constructor(
     readonly os: 'ios' | 'android',
     readonly wire: BadLink,
-    readonly expoGo = false,
+    readonly options: PhoneOptions,
   ) {
     fs.mkdirSync(this.disk.documents, { recursive: true });
     fs.mkdirSync(this.disk.cache);

@@ -2,7 +2,7 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { startBadLink, type BadLinkOptions } from '../support/bad-link';
 import { sha256Of } from '../support/media';
 import { startTestServer } from '../support/server';
-import { Phone } from './phone';
+import { Phone, type PhoneOptions } from './phone';
 
 export const MB = 1024 * 1024;
 /** Slow enough to be interrupted: 1 MB a second. */
@@ -11,16 +11,14 @@ export const SLOW = { upMbps: 8, downMbps: 50, rttMs: 0, loss: 0 };
 export const until = (test: () => unknown, timeout = 40_000) =>
   vi.waitUntil(test, { timeout, interval: 20 });
 
-interface SceneOptions extends Pick<BadLinkOptions, 'profile' | 'seed'> {
-  expoGo?: boolean;
-}
+type SceneOptions = PhoneOptions & Pick<BadLinkOptions, 'profile'>;
 
 /** A rider signed in on a phone, with a link to the real backend. No test may crash the app. */
-export async function scene(os: Phone['os'], { expoGo, ...link }: SceneOptions = {}) {
+export async function scene(os: Phone['os'], { profile, ...options }: SceneOptions = {}) {
   const server = await startTestServer();
-  const wire = await startBadLink({ targetPort: server.port, ...link });
+  const wire = await startBadLink({ targetPort: server.port, profile });
   const account = await server.signUp();
-  const phone = new Phone(os, wire, expoGo);
+  const phone = new Phone(os, wire, options);
   onTestFinished(async () => {
     phone.close();
     await wire.close();

@@ -17,7 +17,8 @@ const START_MS = 30;
  * after `start` resolves. On iOS it only borrows a little time before the app is frozen.
  */
 export function fakeBackgroundActions(phone: Phone, app: AppProcess) {
-  if (phone.expoGo) throw new Error('`new NativeEventEmitter()` requires a non-null argument');
+  if (phone.options.expoGo)
+    throw new Error('`new NativeEventEmitter()` requires a non-null argument');
   let starting = false;
 
   function stop() {

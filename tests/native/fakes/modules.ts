@@ -12,7 +12,7 @@ export function fakeModules(phone: Phone, app: AppProcess) {
 
   const reactNative = {
     Platform: { OS: phone.os },
-    NativeModules: phone.expoGo ? {} : { RNBackgroundActions: {} },
+    NativeModules: phone.options.expoGo ? {} : { RNBackgroundActions: {} },
     AppState: {
       get currentState() {
         return phone.appState;
@@ -104,7 +104,7 @@ export function fakeModules(phone: Phone, app: AppProcess) {
   const backgroundTask = {
     BackgroundTaskResult: { Success: 1, Failed: 2 },
     BackgroundTaskStatus: { Restricted: 1, Available: 2 },
-    getStatusAsync: () => app.answer(() => (phone.expoGo ? 1 : 2)),
+    getStatusAsync: () => app.answer(() => (phone.options.expoGo ? 1 : 2)),
     registerTaskAsync: (name: string) =>
       app.answer(() => {
         if (!phone.definedTasks.has(name)) throw new Error(`Task '${name}' is not defined`);

@@ -1,10 +1,13 @@
+import type { RecordOf } from '@barrel/domain/records/registry';
 import { formatDay } from '@barrel/domain/values/day';
 import { dotted } from '@barrel/domain/values/words';
 import type { ReactElement } from 'react';
 import { Button, Card, IconTile, Row, Stack, Text, useConfirm } from '@/components';
+import { VideoTile } from '@/components/videos/VideoTile';
 import { useRider } from '@/context/SessionContext';
 import { formatSize } from '@/core/handover/workload';
 import { statusOf, type Upload } from '@/core/uploads';
+import { usePosterUri } from '@/hooks/useLibrary';
 import { useRecord } from '@/hooks/useRecords';
 import { UploadRemedy, UploadStatus } from './UploadStatus';
 
@@ -12,6 +15,12 @@ interface UploadCardProps {
   upload: Upload;
   /** Another upload would be sent before it. */
   behindOthers: boolean;
+}
+
+function Poster({ video }: { video: RecordOf<'video'> }): ReactElement {
+  const uri = usePosterUri(video);
+  const icon = uri ? null : 'videocam-outline';
+  return <VideoTile posterUri={uri} durationSec={video.durationSec} icon={icon} />;
 }
 
 export function UploadCard({ upload, behindOthers }: UploadCardProps): ReactElement {
@@ -72,7 +81,11 @@ export function UploadCard({ upload, behindOthers }: UploadCardProps): ReactElem
     <Stack role="group" aria-label={name}>
       <Card gap="md" footer={state.tag !== 'ready' && controls}>
         <Row>
-          <IconTile name={kind === 'video' ? 'videocam-outline' : 'image-outline'} />
+          {video ? (
+            <Poster video={video} />
+          ) : (
+            <IconTile name={kind === 'video' ? 'videocam-outline' : 'image-outline'} />
+          )}
           <Stack grow gap="none">
             <Text variant="strong" numberOfLines={2}>
               {name}

@@ -40,7 +40,7 @@ export function UploadStatus({ videoId, wordsOnly }: UploadStatusProps): ReactEl
         <ProgressBar
           value={upload.sentBytes / upload.sizeBytes}
           label="Upload progress"
-          tone={tone}
+          tone={tone === 'blue' ? 'blue' : 'neutral'}
         />
       )}
       <Text variant="smallStrong" tone={ink} tabular>

@@ -30,7 +30,7 @@ export function UploadsScreen(): ReactElement {
         service.background.mode === 'none' && (
           <Banner
             tone="neutral"
-            message="Here, uploads run only while the app is open. If you close it, they carry on the next time you open it."
+            message="Here, uploads run only while the app is open. They carry on when you come back."
           />
         )
       }
