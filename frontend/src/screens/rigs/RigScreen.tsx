@@ -44,7 +44,7 @@ export function RigScreen(): ReactElement {
   const odometer = odometerOf(rig, logs);
   const { purchasePrice: price, purchaseDate } = rig;
   const close = (): void => setOpen(undefined);
-  const add = { label: 'Log service', onPress: () => setOpen({ sheet: 'service' }) };
+  const add = { label: 'Add service', onPress: () => setOpen({ sheet: 'service' }) };
 
   return (
     <>

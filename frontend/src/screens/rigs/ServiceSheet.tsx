@@ -51,7 +51,7 @@ export function ServiceSheet({ rigId, log, logs, onClose }: ServiceSheetProps): 
     : [...new Set(logs.map(({ type }) => type))].slice(0, TYPES_OFFERED);
   return (
     <FormSheet
-      title={log ? 'Edit service' : 'Log service'}
+      title={log ? 'Edit service' : 'Add service'}
       form={form}
       onClose={onClose}
       onSave={(values) =>
