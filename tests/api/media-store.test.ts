@@ -87,7 +87,7 @@ test('joins pieces in any order, lists none, and can finish twice', async () => 
   // The first half of this one lost a race to the piece above.
   pieces.push({ ...(await piece(0, 200_000)), range: [50_000, 200_000] });
   expect(await listed(folder)).toEqual([]);
-  for (const _attempt of [1, 2]) {
+  for (let times = 0; times < 2; times++) {
     await store.keep(key, await store.gather(key, pieces, { dir, signal }), signal);
   }
   await store.removePieces(folder);
@@ -99,7 +99,7 @@ test('removes a folder with its pieces and subfolders, and nothing beside it', a
   const neighbour = `${owner}-too/clip/original`;
   await Promise.all([write(`${folder}/poster`), write(neighbour)]);
   const pieces = [await piece(0, 1000)];
-  for (const _repeat of [1, 2]) await store.removeFolder(owner);
+  for (let times = 0; times < 2; times++) await store.removeFolder(owner);
   expect((await listed(owner)).map((file) => file.key)).toEqual([neighbour]);
   await expect(store.gather(key, pieces, { dir, signal })).rejects.toThrow(MissingFile);
 });

@@ -1,4 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { readSettings } from '@barrel/backend/settings';
+import { openStore } from '@barrel/backend/storage/media/open-store';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { makeVideo, putChunk, sha256Of, untilVideo } from '../support/media';
@@ -82,3 +84,13 @@ test('a server that is killed while finishing has its job taken over', async () 
   await survivor.start();
   expect((await untilVideo({ ...rider, url: survivor.url }, id)).sha256).toBe(sha256Of(file));
 }, 300_000);
+
+test('a server makes its bucket if need be, and names the settings if it is refused', async () => {
+  const { env, drop } = await freshServices();
+  onTestFinished(drop);
+  const open = (changes: object) => openStore(readSettings({ ...env, ...changes }));
+  const store = await open({ S3_BUCKET: `${env.S3_BUCKET}-new` });
+  onTestFinished(() => store.close());
+  expect(await store.list()[Symbol.asyncIterator]().next()).toMatchObject({ done: true });
+  await expect(open({ S3_SECRET_ACCESS_KEY: 'mistyped' })).rejects.toThrow('S3_SECRET_ACCESS_KEY');
+});

@@ -226,7 +226,7 @@ describe('complete', () => {
     const bytes = await make();
     const { id, uploadUrl } = await create(bytes);
     await putChunk(rider, uploadUrl, bytes);
-    for (const _repeat of [1, 2]) {
+    for (let times = 0; times < 2; times++) {
       const reply = await rider.post(`/videos/${id}/complete`);
       expect(reply).toMatchObject({ status: 422, body: { code: 'not_a_video' } });
       expect(reply.body.message).toContain('not a video');
@@ -294,7 +294,8 @@ describe('fault 15: DELETE', () => {
       if (what === 'a ready video') await uploadVideo(rider, file, { id });
       if (what === 'a partial upload') await rider.create('/videos', draft);
       if (what !== 'an unseen id') await putChunk(rider, uploadUrl, file, 0, UNIT);
-      for (const _repeat of [1, 2]) expect((await rider.delete(`/videos/${id}`)).status).toBe(204);
+      for (let times = 0; times < 2; times++)
+        expect((await rider.delete(`/videos/${id}`)).status).toBe(204);
 
       expect(await putChunk(rider, uploadUrl, file)).toMatchObject({
         status: 410,

@@ -8,14 +8,13 @@ import {
   GetObjectCommand,
   HeadObjectCommand,
   PutObjectCommand,
-  S3Client,
   paginateListObjectsV2,
-  type S3ServiceException,
+  type S3Client,
 } from '@aws-sdk/client-s3';
 import type { ByteRange } from '@barrel/domain/upload/protocol';
 import pLimit from 'p-limit';
-import type { S3Settings } from '../../settings';
 import { READ_BYTES, withFile, pourAt } from './files';
+import { statusOf } from './s3-bucket';
 import {
   MissingFile,
   checkedKey,
@@ -31,38 +30,16 @@ import {
 const FILES = 'media/';
 const PIECES = 'pieces/';
 const CALLS_AT_ONCE = 8;
-const SILENCE_MS = 120_000;
-
-const statusOf = (error: unknown): number | undefined =>
-  (error as Partial<S3ServiceException>).$metadata?.httpStatusCode;
 
 /**
  * Media in an S3 bucket, for any number of server processes. S3's own multipart upload needs parts
  * of 5 MiB, so each piece is an object with a name of its own, which no other write can replace.
  */
 export class S3Store implements MediaStore {
-  private readonly client: S3Client;
-  private readonly bucket: string;
-
-  constructor({ endpoint, region, bucket, accessKeyId, secretAccessKey }: S3Settings) {
-    this.bucket = bucket;
-    this.client = new S3Client({
-      endpoint,
-      region,
-      credentials: { accessKeyId, secretAccessKey },
-      forcePathStyle: true,
-      // The default framing for checksums is one that many S3-compatible stores refuse.
-      requestChecksumCalculation: 'WHEN_REQUIRED',
-      responseChecksumValidation: 'WHEN_REQUIRED',
-      requestHandler: {
-        connectionTimeout: 10_000,
-        socketTimeout: SILENCE_MS,
-        // A paused player holds its connection, so a cap would let players starve uploads.
-        httpAgent: { maxSockets: Infinity },
-        httpsAgent: { maxSockets: Infinity },
-      },
-    });
-  }
+  constructor(
+    private readonly client: S3Client,
+    private readonly bucket: string,
+  ) {}
 
   async write(key: string, bytes: Bytes, sizeBytes: number): Promise<void> {
     await this.put(FILES + checkedKey(key), bytes, sizeBytes);
