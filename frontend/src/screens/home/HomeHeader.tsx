@@ -1,5 +1,6 @@
 import { formatDay } from '@barrel/domain/values/day';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TabHeader, Touchable } from '@/components';
 import { PhotoAvatar } from '@/components/photos';
 import { useRecord, useUser } from '@/hooks/useRecords';
@@ -17,9 +18,17 @@ export function HomeHeader(): ReactElement {
       kicker={formatDay(useToday(), 'EEEE, MMM d')}
       title={`Hi, ${firstName}`}
       leading={
-        <Touchable label={`Profile: ${displayName}`} onPress={() => nav.navigate('Profile')}>
+        // The button lies over the avatar, whose initial is a picture and no part of its name.
+        <View>
           <PhotoAvatar photoUrl={profile?.photoUrl} name={displayName} size={54} />
-        </Touchable>
+          <Touchable
+            label="Profile"
+            style={StyleSheet.absoluteFill}
+            onPress={() => nav.navigate('Profile')}
+          >
+            {null}
+          </Touchable>
+        </View>
       }
       actions={<SyncButton />}
     />
