@@ -60,4 +60,4 @@ async function upload(names: string[], account: Account): Promise<boolean> {
 const names = process.argv.slice(2);
 if (names.includes('--help') || names.includes('-h')) console.log(USAGE);
 else if (names.length === 0) refuse('Name at least one file.');
-else process.exitCode = (await upload(names, readAccount())) ? 0 : 1;
+else void upload(names, readAccount()).then((allReady) => (process.exitCode = allReady ? 0 : 1));
