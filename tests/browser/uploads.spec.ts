@@ -4,7 +4,7 @@ import { makeVideo, sha256Of } from '../support/media';
 import type { TestRider } from '../support/server';
 import { test as base, expect, expectAccessible, shot } from './support';
 import { button, fill, save, shownText } from './support/money';
-import { chooseVideos, pickVideos } from './support/uploads';
+import { chooseVideos, openVideoPicker } from './support/uploads';
 
 const MB = 1024 * 1024;
 const clip = (size: number, seed = 1) => ({
@@ -76,7 +76,7 @@ test('acceptance 6: horse, arena, run and video made offline survive a reload', 
   await save(page);
   await page.getByRole('tab', { name: 'Runs' }).click();
   await button(page, /15\.912/).click();
-  await pickVideos(page, [video]);
+  await (await openVideoPicker(page)).setFiles([video]);
   await expect(shownText(page, 'Uploading · waiting for signal')).toBeVisible();
 
   await device.open('videos');
