@@ -10,7 +10,8 @@ const SAFE_CHUNK = 8 * CHUNK_UNIT;
 
 /** A lane idles for a round trip between chunks, so a chunk should last many of them. */
 const SHORTEST = { roundTrips: 6, ms: 250 };
-const LONGEST = { roundTrips: 24, ms: 3300 };
+/** It also idles while the server stores the chunk, which no round trip shows: hence `atLeastMs`. */
+const LONGEST = { roundTrips: 24, atLeastMs: 1200, ms: 3300 };
 
 /** A drop wastes half of every chunk in flight, so each is this part of what passes between drops. */
 const STAKE = 1 / 150;
@@ -123,7 +124,8 @@ export class Pace {
     if (!laneSpeed) {
       return Math.min((this.barrenDrops > 1 ? 1 : 1 + (inFlight % 3)) * CHUNK_UNIT, this.proxyCap);
     }
-    const longestMs = Math.min(LONGEST.roundTrips * this.roundTripMs, LONGEST.ms);
+    const { roundTrips, atLeastMs, ms } = LONGEST;
+    const longestMs = Math.min(Math.max(roundTrips * this.roundTripMs, atLeastMs), ms);
     const wanted = Math.max(
       laneSpeed * this.shortestChunkMs,
       Math.min(laneSpeed * longestMs, this.stakeBytes),
