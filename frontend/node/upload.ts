@@ -20,8 +20,8 @@ function refuse(reason: string): never {
 }
 
 function readAccount(): Account {
-  const { SERVER_URL, RIDER_EMAIL: email, RIDER_PASSWORD: password } = process.env;
-  const serverUrl = (SERVER_URL?.trim() || 'http://127.0.0.1:3000').replace(/\/+$/, '');
+  const [email, password] = [process.env.RIDER_EMAIL, process.env.RIDER_PASSWORD];
+  const serverUrl = (process.env.SERVER_URL?.trim() || 'http://127.0.0.1:3000').replace(/\/+$/, '');
   if (!/^https?:\/\//i.test(serverUrl) || !URL.canParse(serverUrl)) {
     refuse(`SERVER_URL must be an address that starts with http:// or https://, not ${serverUrl}`);
   }
