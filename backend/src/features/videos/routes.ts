@@ -58,6 +58,8 @@ export function videoRoutes(app: App, services: MediaServices): Presenter {
       },
     },
     async ({ riderId: ownerId, body: { id = randomUUID(), ...fields } }, reply) => {
+      // Loads while the chunks travel. If it fails, finishing meets the error again.
+      import('./container').catch(() => {});
       const created = await records.transact(ownerId, async (writer) => {
         const edit = { kind: 'video', id, baseUpdatedAt: null, fields } as const;
         const { outcome, record } = await applyEdit(writer, edit);
