@@ -10,7 +10,7 @@ import { UploadStatus } from '@/screens/uploads/UploadStatus';
 import { space } from '@/theme';
 import { KeptStatus } from './KeptStatus';
 import { useVideoWords } from './useVideoWords';
-import { VideoTile } from './VideoTile';
+import { lengthOf, VideoTile } from './VideoTile';
 
 interface VideoRowProps {
   video: RecordOf<'video'>;
@@ -81,7 +81,7 @@ export const VideoRow = memo(function VideoRow({
   return (
     <Card padding="none" gap="none" highlighted={selected} footer={footer}>
       {isChoosing ? (
-        <Touchable role="checkbox" aria-checked={selected} label={spoken} onPress={select}>
+        <Touchable role="checkbox" aria-checked={selected} onPress={select}>
           <Row gap="none">
             <View style={styles.tile}>{tile}</View>
             <View style={styles.words}>{words}</View>
@@ -90,7 +90,7 @@ export const VideoRow = memo(function VideoRow({
       ) : (
         <Row gap="none" align="stretch">
           <Touchable
-            label={`Play ${spoken}`}
+            label={dotted(`Play ${spoken}`, lengthOf(video.durationSec))}
             onPress={() => nav.navigate('Player', { videoId })}
             onLongPress={select}
             style={styles.tile}
@@ -98,7 +98,7 @@ export const VideoRow = memo(function VideoRow({
             {tile}
           </Touchable>
           <Touchable
-            label={`Details of ${spoken}`}
+            accessibilityHint="Opens the video’s details"
             onPress={() => nav.navigate('Video', { videoId })}
             onLongPress={select}
             style={styles.words}

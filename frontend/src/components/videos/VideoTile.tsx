@@ -14,6 +14,11 @@ interface VideoTileProps {
   large?: boolean;
 }
 
+/** The words on a tile, which the name of the control around it must include. */
+export function lengthOf(durationSec?: number | null): string {
+  return durationSec ? formatClockTime(Math.max(1, durationSec)) : '';
+}
+
 /** Decorative: the control around it carries the name. */
 export function VideoTile({
   posterUri,
@@ -40,7 +45,7 @@ export function VideoTile({
       {durationSec ? (
         <View style={[styles.length, large && styles.largeLength]}>
           <Text variant="caption" tone="white" tabular maxFontSizeMultiplier={1.2}>
-            {formatClockTime(Math.max(1, durationSec))}
+            {lengthOf(durationSec)}
           </Text>
         </View>
       ) : null}

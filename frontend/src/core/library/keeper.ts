@@ -46,6 +46,7 @@ export class Keeper {
   private current?: { need: Need; request: AbortController };
   private cancelRetry?: () => void;
   private failures = 0;
+  private isReviewWaiting = false;
   private closed = false;
 
   constructor(
@@ -158,19 +159,21 @@ export class Keeper {
     const { current } = this;
     const isNeeded = current && this.needs().some((need) => nameOf(need) === nameOf(current.need));
     if (this.needsWifi || !isNeeded) current?.request.abort();
-    if (this.inTurn.pendingCount > 0) return this.whenIdle();
+    if (this.isReviewWaiting) return this.whenIdle();
+    this.isReviewWaiting = true;
     // What the disk refuses now is tried again at the next change.
     return this.inTurn(() => this.work()).catch(() => {});
   }
 
   private async work(): Promise<void> {
+    this.isReviewWaiting = false;
     if (this.closed) return;
     await this.tidy();
     if (this.cancelRetry) return;
     let waitingOn: KeeperState['waitingOn'] = null;
     for (const need of this.needs()) {
       // The review that is waiting starts again from what is needed now.
-      if (this.closed || this.inTurn.pendingCount > 0) return;
+      if (this.closed || this.isReviewWaiting) return;
       waitingOn = this.needsWifi ? 'wifi' : ((await this.fetch(need)) ?? waitingOn);
       // One file that the server refuses blocks no other.
       if (waitingOn && waitingOn !== 'server') break;

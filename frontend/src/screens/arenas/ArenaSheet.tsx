@@ -119,7 +119,7 @@ export function ArenaSheet(props: ArenaSheetProps): ReactElement {
         hint={
           pin
             ? 'The arena will be pinned where you stand. Tap again to undo.'
-            : 'A pin files the videos that you film here. Without one, the town’s centre is used.'
+            : 'A pin files the videos that you film here. Without one, the middle of town is used.'
         }
       >
         <Button

@@ -12,9 +12,9 @@ import {
   Stack,
   Touchable,
 } from '@/components';
-import { VideoTile } from '@/components/videos';
 import { KeptStatus } from '@/components/videos/KeptStatus';
 import { useVideoWords } from '@/components/videos/useVideoWords';
+import { lengthOf, VideoTile } from '@/components/videos/VideoTile';
 import { useRider } from '@/context/SessionContext';
 import { usePosterUri } from '@/hooks/useLibrary';
 import { useRecord } from '@/hooks/useRecords';
@@ -60,7 +60,10 @@ function VideoDetails({ video }: { video: RecordOf<'video'> }): ReactElement {
         />
       )}
       <Stack gap="sm">
-        <Touchable label="Play video" onPress={() => nav.navigate('Player', { videoId })}>
+        <Touchable
+          label={`Play video ${lengthOf(video.durationSec)}`}
+          onPress={() => nav.navigate('Player', { videoId })}
+        >
           <VideoTile large posterUri={posterUri} durationSec={video.durationSec} />
         </Touchable>
         <UploadStatus videoId={videoId} />

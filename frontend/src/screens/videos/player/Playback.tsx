@@ -101,7 +101,7 @@ export function Playback(props: PlaybackProps): ReactElement {
         </Pressable>
       </View>
       {!isBare && (
-        <Stack gap="xs" style={[styles.panel, isLandscape && styles.floating]}>
+        <Stack gap="sm" style={[styles.panel, isLandscape && styles.floating]}>
           {notes && !isLandscape ? (
             <ScrollView tabIndex={0} style={styles.notes}>
               <Text tone="white">{notes}</Text>
