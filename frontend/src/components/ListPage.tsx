@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWide } from '@/hooks/useWide';
 import { space } from '@/theme';
 import { Stack } from './Layout';
+import { RestWhileCovered } from './RestWhileCovered';
 import { Screen, type ScreenProps } from './Screen';
 import { SectionLabel } from './SectionLabel';
 import type { Action } from './useAction';
@@ -55,33 +56,35 @@ export function List<T>({
   const columns = useWide() && twoColumnsWhenWide ? 2 : 1;
   const lines = useMemo(() => toLines(items, sectionOf), [items, sectionOf]);
   return (
-    <FlashList
-      key={columns}
-      data={lines}
-      numColumns={columns}
-      keyExtractor={(line) =>
-        line.kind === 'item' ? keyOf(line.item) : `heading:${keyOf(line.first)}`
-      }
-      getItemType={(line) => line.kind}
-      overrideItemLayout={(layout, line) => {
-        layout.span = line.kind === 'heading' ? columns : 1;
-      }}
-      renderItem={({ item: line }) => (
-        <View style={styles.cell}>
-          {line.kind === 'item' ? renderItem(line.item) : <SectionLabel title={line.title} />}
-        </View>
-      )}
-      ListHeaderComponent={top ? <Stack style={styles.cell}>{top}</Stack> : null}
-      ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
-      ListFooterComponent={bottom ? <Stack style={styles.cell}>{bottom}</Stack> : null}
-      // Left on, it keeps a new first row scrolled out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={useRefreshControl(onRefresh)}
-      onEndReached={onEndReached}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <RestWhileCovered>
+      <FlashList
+        key={columns}
+        data={lines}
+        numColumns={columns}
+        keyExtractor={(line) =>
+          line.kind === 'item' ? keyOf(line.item) : `heading:${keyOf(line.first)}`
+        }
+        getItemType={(line) => line.kind}
+        overrideItemLayout={(layout, line) => {
+          layout.span = line.kind === 'heading' ? columns : 1;
+        }}
+        renderItem={({ item: line }) => (
+          <View style={styles.cell}>
+            {line.kind === 'item' ? renderItem(line.item) : <SectionLabel title={line.title} />}
+          </View>
+        )}
+        ListHeaderComponent={top ? <Stack style={styles.cell}>{top}</Stack> : null}
+        ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
+        ListFooterComponent={bottom ? <Stack style={styles.cell}>{bottom}</Stack> : null}
+        // Left on, it keeps a new first row scrolled out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={useRefreshControl(onRefresh)}
+        onEndReached={onEndReached}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </RestWhileCovered>
   );
 }
 
