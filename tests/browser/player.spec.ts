@@ -12,7 +12,7 @@ import {
   rows,
 } from './support/videos';
 
-test.use({ serverOptions: { media: { ffmpeg: true } } });
+test.use({ serverOptions: { media: { ffmpeg: 'ffmpeg' } } });
 
 test('the player slows, loops, steps by frames and takes notes', async ({
   page,
