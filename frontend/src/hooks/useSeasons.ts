@@ -41,7 +41,13 @@ export function useSeasonOptions(
   const today = useToday();
   return useMemo(() => {
     const days = new Set([today]);
-    for (const { date } of dated) days.add(date);
+    // Lists come sorted, and comparing with the month before is far cheaper than hashing each day.
+    let month = today.slice(0, 7);
+    for (const { date } of dated) {
+      if (date.startsWith(month)) continue;
+      month = date.slice(0, 7);
+      days.add(date);
+    }
     return seasonsOf([...days], startMonth).map((value) => ({
       value,
       label: seasonLabel(value, startMonth),

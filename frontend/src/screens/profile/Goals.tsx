@@ -61,6 +61,7 @@ function GoalSheet({ horizon, opened, onClose }: SheetProps): ReactElement {
 function GoalRow({ goal, onEdit }: { goal: Goal; onEdit: () => void }): ReactElement {
   const { records } = useRider();
   const { id, text, targetDate, done } = goal;
+  const due = targetDate ? `By ${formatDay(targetDate)}` : '';
   return (
     <Row gap="none">
       <Touchable
@@ -76,13 +77,13 @@ function GoalRow({ goal, onEdit }: { goal: Goal; onEdit: () => void }): ReactEle
           tone={done ? 'green' : 'muted'}
         />
       </Touchable>
-      <Touchable label={`Edit goal: ${text}`} style={styles.words} onPress={onEdit}>
+      <Touchable label={`Edit goal: ${text} ${due}`.trim()} style={styles.words} onPress={onEdit}>
         <Text variant="strong" struck={done}>
           {text}
         </Text>
         {targetDate && (
           <Text variant="small" tone="muted">
-            By {formatDay(targetDate)}
+            {due}
           </Text>
         )}
       </Touchable>
