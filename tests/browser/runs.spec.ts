@@ -135,7 +135,7 @@ test('a video attached before the run is saved takes the run’s horse, arena an
   await shot(page, 'run-form-top');
   await save(page);
   await page.getByRole('tab', { name: 'Videos' }).click();
-  await expect(button(page, /^Details of Dusty/)).toContainText('15.200');
+  await expect(button(page, /^Dusty.*15\.200/)).toContainText('15.200');
   await shot(page, 'horse-videos');
   await page.getByRole('tab', { name: 'Runs' }).click();
   await button(page, /15\.200/).click();
