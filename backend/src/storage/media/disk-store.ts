@@ -3,6 +3,7 @@ import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import type { ByteRange } from '@barrel/domain/upload/protocol';
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { READ_BYTES, fileSize, ifPresent, syncFolder, withFile, pourAt } from './files';
 import {
@@ -19,7 +20,10 @@ import {
 const UNFINISHED = '.part';
 
 /** Half of Node's file threads, so that reads and other requests never queue behind disk syncs. */
-const CONCURRENT_PIECES = 2;
+const CONCURRENT_SYNCS = 2;
+/** Each step of a piece waits a turn of the event loop, which is long under a crowd: overlap them. */
+const CONCURRENT_PIECES = 12;
+const FILES_REMEMBERED = 1000;
 
 /**
  * Media in a folder, for one server process. Pieces land in one file at their own offsets, so a
@@ -27,6 +31,9 @@ const CONCURRENT_PIECES = 2;
  */
 export class DiskStore implements MediaStore {
   private readonly writing = pLimit(CONCURRENT_PIECES);
+  private readonly syncing = pLimit(CONCURRENT_SYNCS);
+  /** The growing files that this process has made, or found, with a durable name. */
+  private readonly growing = new LRUCache<string, true>({ max: FILES_REMEMBERED });
   /** One at a time, so that nobody relies on a name that another has made but not yet synced. */
   private readonly naming = pLimit(1);
 
@@ -88,10 +95,11 @@ export class DiskStore implements MediaStore {
   writePiece(folder: string, [start, end]: ByteRange, bytes: Bytes): Promise<string> {
     return this.writing(async () => {
       const growing = this.growingFile(folder);
-      await this.create(growing);
+      if (!this.growing.has(growing)) await this.create(growing);
+      this.growing.set(growing, true);
       await withFile(growing, constants.O_WRONLY | constants.O_CREAT, async (file) => {
         await pourAt(file, exactly(end - start, bytes), start);
-        await file.datasync();
+        await this.syncing(() => file.datasync());
       });
       return String(start);
     });
@@ -112,6 +120,7 @@ export class DiskStore implements MediaStore {
   }
 
   removePieces(folder: string): Promise<void> {
+    this.growing.delete(this.growingFile(folder));
     return rm(this.growingFile(folder), { force: true });
   }
 
