@@ -90,6 +90,7 @@ export function ChipRow({ children, wrap, role, label }: ChipRowProps): ReactEle
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
     >
       {row}
     </ScrollView>
@@ -152,7 +153,9 @@ export function MultiChips<T>({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  // Chips scroll out under the page's margin, which shows that there are more.
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  scrolled: { paddingHorizontal: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
   chip: {

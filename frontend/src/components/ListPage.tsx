@@ -17,6 +17,8 @@ export interface ListProps<T> {
   renderItem: (item: T) => ReactNode;
   /** A heading is drawn wherever this changes from one item to the next. */
   sectionOf?: (item: T) => string;
+  /** Words a heading. It runs only for those on screen, so slow formatting belongs here. */
+  sectionTitle?: (section: string) => string;
   empty: ReactNode;
   /** Scrolls with the list, above the items: search, chips, totals. */
   top?: ReactNode;
@@ -46,6 +48,7 @@ export function List<T>({
   keyOf,
   renderItem,
   sectionOf,
+  sectionTitle = (section) => section,
   empty,
   top,
   bottom,
@@ -70,7 +73,7 @@ export function List<T>({
         }}
         renderItem={({ item: line }) => (
           <View style={styles.cell}>
-            {line.kind === 'item' ? renderItem(line.item) : <SectionLabel title={line.title} />}
+            {line.kind === 'item' ? renderItem(line.item) : <SectionLabel title={sectionTitle(line.title)} />}
           </View>
         )}
         ListHeaderComponent={top ? <Stack style={styles.cell}>{top}</Stack> : null}

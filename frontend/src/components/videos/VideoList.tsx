@@ -30,7 +30,7 @@ export function VideoList({ order, top, bottom, ...links }: VideoListProps): Rea
     <List
       items={videos}
       keyOf={(video) => video.id}
-      renderItem={(video) => <VideoRow video={video} />}
+      renderItem={(video) => <VideoRow video={video} withoutArena={Boolean(links.arenaId)} />}
       top={top}
       bottom={bottom}
       onRefresh={() => sync.now()}

@@ -16,6 +16,8 @@ interface VideoRowProps {
   video: RecordOf<'video'>;
   /** For a list whose headings give the day. */
   withoutDay?: boolean;
+  /** For an arena's own list. */
+  withoutArena?: boolean;
   /** True or false makes the whole row a checkbox. */
   selected?: boolean;
   /** Called by a long press, and by a tap while the row is a checkbox. */
@@ -28,6 +30,7 @@ interface VideoRowProps {
 export const VideoRow = memo(function VideoRow({
   video,
   withoutDay,
+  withoutArena,
   selected,
   onSelect,
   footer,
@@ -38,7 +41,7 @@ export const VideoRow = memo(function VideoRow({
   const posterUri = usePosterUri(video);
   const isUploaded = useUpload(videoId) === undefined && video.status === 'ready';
   const select = onSelect && (() => onSelect(videoId));
-  const place = dotted(arena, !withoutDay && day);
+  const place = dotted(!withoutArena && arena, !withoutDay && day);
   const isChoosing = select && selected !== undefined;
 
   const tile = (

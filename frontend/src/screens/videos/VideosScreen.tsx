@@ -18,15 +18,7 @@ import { VideoFilters, type Choices } from './VideoFilters';
 
 type Video = RecordOf<'video'>;
 
-/** Formats each day once, however many videos it holds. */
-function dayHeadings(): (video: Video) => string {
-  const known = new Map<string, string>();
-  return ({ date }) => {
-    const heading = known.get(date) ?? formatDay(date, 'EEEE, MMM d, yyyy');
-    known.set(date, heading);
-    return heading;
-  };
-}
+const dayFilmed = (video: Video): string => video.date;
 
 export function VideosScreen(): ReactElement {
   const { sync } = useRider();
@@ -37,7 +29,6 @@ export function VideosScreen(): ReactElement {
   const [sheet, setSheet] = useState<'add' | 'menu'>();
   // Held apart from the selection, since filing can take a video out of the filtered list.
   const [filing, setFiling] = useState<string[]>();
-  const [headingOf] = useState(dayHeadings);
   const all = useVideos();
   const runOf = useRunOf();
   const shown = useMemo(() => {
@@ -117,12 +108,13 @@ export function VideosScreen(): ReactElement {
   return (
     <>
       <ListPage
+        width="form"
         header={header}
         footer={footer}
         items={shown}
         keyOf={(video) => video.id}
-        sectionOf={headingOf}
-        twoColumnsWhenWide
+        sectionOf={dayFilmed}
+        sectionTitle={(day) => formatDay(day, 'EEEE, MMM d, yyyy')}
         renderItem={(video) => (
           <VideoRow
             withoutDay
