@@ -132,6 +132,7 @@ test('with location denied, GPS is off with the reason and the odometer counts',
 });
 
 const withWeather = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   serverOptions: async ({}, provide) => {
     const mock = createServer((_, response) => response.end(JSON.stringify(forecast)));
     await once(mock.listen(0, '127.0.0.1'), 'listening');

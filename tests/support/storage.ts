@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-/** Set by `.ci/run`, which starts both servers on loopback. */
-const { TEST_DATABASE_URL, TEST_S3_ENDPOINT, TEST_STORAGE } = process.env;
+/** Set by `.ci/services`, which starts both servers on loopback. */
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
+const TEST_S3_ENDPOINT = process.env.TEST_S3_ENDPOINT;
 
 export const hasServices = Boolean(TEST_DATABASE_URL && TEST_S3_ENDPOINT);
 
@@ -34,5 +35,7 @@ export async function freshServices() {
 
 /** SQLite and disk, or with `TEST_STORAGE=services` PostgreSQL and S3, for the same suites. */
 export async function freshStorage() {
-  return TEST_STORAGE === 'services' ? freshServices() : { env: {}, drop: async () => {} };
+  return process.env.TEST_STORAGE === 'services'
+    ? freshServices()
+    : { env: {}, drop: async () => {} };
 }

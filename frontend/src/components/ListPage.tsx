@@ -73,7 +73,11 @@ export function List<T>({
         }}
         renderItem={({ item: line }) => (
           <View style={styles.cell}>
-            {line.kind === 'item' ? renderItem(line.item) : <SectionLabel title={sectionTitle(line.title)} />}
+            {line.kind === 'item' ? (
+              renderItem(line.item)
+            ) : (
+              <SectionLabel title={sectionTitle(line.title)} />
+            )}
           </View>
         )}
         ListHeaderComponent={top ? <Stack style={styles.cell}>{top}</Stack> : null}
