@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ByteRange, ChunkReply, UploadProgress } from '@barrel/domain/upload/protocol';
 import { bytesIn, mergeRanges, missingRanges } from '@barrel/domain/upload/ranges';
 import { LRUCache } from 'lru-cache';
@@ -18,6 +19,11 @@ export interface UploadState extends UploadProgress {
   upload?: Upload;
 }
 
+interface Batch {
+  pieces: Piece[];
+  received: Promise<ByteRange[] | undefined>;
+}
+
 const nameOf = ({ ownerId, id }: MediaId): string => `${ownerId}/${id}`;
 
 /** Takes the chunks of one kind of media, and says what has arrived. */
@@ -25,6 +31,8 @@ export class Receiver {
   private readonly locks = new RangeLocks();
   /** When this process last read a byte of each upload, so that a slow chunk shows as alive. */
   private readonly heardAt = new LRUCache<string, Date>({ max: 10_000 });
+  /** By folder, the written pieces that wait for the next commit. */
+  private readonly batches = new Map<string, Batch>();
 
   constructor(
     private readonly services: MediaServices,
@@ -97,15 +105,15 @@ export class Receiver {
   }
 
   private async fillGaps(upload: Upload, range: ByteRange, chunk: VerifiedChunk): Promise<void> {
-    const { store, records, uploads, digests } = this.services;
-    const { ownerId, folder } = upload;
+    const { store, uploads, digests } = this.services;
+    const { folder } = upload;
     let received: ByteRange[] | undefined;
     try {
       const pieces: Piece[] = [];
       for (const gap of missingRanges(range, receivedOf(upload))) {
         pieces.push({ range: gap, pieceId: await store.writePiece(folder, gap, chunk(gap)) });
       }
-      received = await records.transact(ownerId, ({ db }) => this.acknowledge(db, folder, pieces));
+      received = await this.acknowledgeTogether(upload, pieces);
     } catch (error) {
       // Writing fails, with no harm done, if the folder is being removed.
       if (await uploads.inFolder(this.services.db, folder)) throw error;
@@ -115,6 +123,22 @@ export class Receiver {
     const growing = store.growingFile(folder);
     const [start, end] = received?.[0] ?? [];
     if (growing && start === 0 && end) digests.follow(folder, growing, end);
+  }
+
+  /** A commit is a disk sync, so the chunks of an upload that are written together share one. */
+  private acknowledgeTogether({ ownerId, folder }: Upload, written: Piece[]): Batch['received'] {
+    const waiting = this.batches.get(folder);
+    waiting?.pieces.push(...written);
+    if (waiting) return waiting.received;
+    const pieces = [...written];
+    const received = nextTurn().then(() => {
+      this.batches.delete(folder);
+      return this.services.records.transact(ownerId, ({ db }) =>
+        this.acknowledge(db, folder, pieces),
+      );
+    });
+    this.batches.set(folder, { pieces, received });
+    return received;
   }
 
   /** Of pieces that other processes wrote for the same range, the first to get here counts. */
