@@ -18,11 +18,17 @@ export async function freshServices() {
   if (!hasServices) throw new Error('Set TEST_DATABASE_URL and TEST_S3_ENDPOINT: see .ci/services');
   const name = `t${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
-  const { S3Client, CreateBucketCommand } = await import('@aws-sdk/client-s3');
+  const { S3Client, CreateBucketCommand, DeleteObjectCommand, PutObjectCommand } =
+    await import('@aws-sdk/client-s3');
   const credentials = { accessKeyId: 'test', secretAccessKey: 'test-secret' };
   const options = { endpoint: TEST_S3_ENDPOINT, region: 'us-east-1', forcePathStyle: true };
-  const s3 = new S3Client({ ...options, credentials });
-  await s3.send(new CreateBucketCommand({ Bucket: name })).finally(() => s3.destroy());
+  const s3 = new S3Client({ ...options, credentials, maxAttempts: 12 });
+  await s3.send(new CreateBucketCommand({ Bucket: name }));
+  // SeaweedFS answers before it can store, and gives a bucket its volumes at the first write.
+  const first = { Bucket: name, Key: 'first' };
+  await s3.send(new PutObjectCommand({ ...first, Body: 'x'.repeat(100_000) }));
+  await s3.send(new DeleteObjectCommand(first));
+  s3.destroy();
   const env: Record<string, string> = {
     DATABASE_URL: new URL(name, TEST_DATABASE_URL).href,
     S3_ENDPOINT: TEST_S3_ENDPOINT!,
