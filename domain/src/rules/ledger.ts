@@ -1,5 +1,5 @@
-import { LEDGER_SOURCES } from '../records/kinds/money';
-import type { FieldsOf, KindName, RecordOf } from '../records/registry';
+import type { LEDGER_SOURCES } from '../records/kinds/money';
+import type { FieldsOf, RecordOf } from '../records/registry';
 import { derivedId } from '../values/ids';
 import { sumCents, toCents, toDollars } from '../values/money';
 
@@ -7,10 +7,6 @@ export type LedgerSource = (typeof LEDGER_SOURCES)[number];
 type Transaction = RecordOf<'transaction'>;
 type Line = Pick<Transaction, 'kind' | 'category' | 'date' | 'note'> &
   Partial<Pick<Transaction, 'horseId' | 'rigId'>> & { cents: number };
-
-export function isLedgerSource(kind: KindName): kind is LedgerSource {
-  return (LEDGER_SOURCES as readonly string[]).includes(kind);
-}
 
 export function runFeeCents(run: FieldsOf<'run'>): number {
   return toCents(run.fee) + sumCents(run.sidePots.map((pot) => pot.fee));
